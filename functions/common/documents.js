@@ -1,0 +1,56 @@
+/**
+ * Code holds times as epoch milliseconds. Firestore holds a Timestamp in every field that is
+ * named "ts" or "start" or ends in "At".
+ */
+import { isPlainObject, mapValues } from 'es-toolkit';
+import { Timestamp } from 'firebase-admin/firestore';
+import { decodeTimestamps } from '../domain/timestamps.js';
+import { createNotFoundError } from './errors.js';
+
+function isTimeField(fieldName) {
+  return fieldName === 'ts' || fieldName === 'start' || fieldName.endsWith('At');
+}
+
+function encodeValue(value, fieldName) {
+  if (typeof value === 'number' && isTimeField(fieldName)) return Timestamp.fromMillis(value);
+  if (Array.isArray(value)) return value.map((element) => encodeValue(element, ''));
+  return isPlainObject(value) ? encodeDocument(value) : value;
+}
+
+/** Converts data for a Firestore write. */
+export function encodeDocument(data) {
+  return mapValues(data, encodeValue);
+}
+
+/** Returns the data and id of snapshot, or null when the document does not exist. */
+export function decodeSnapshot(snapshot) {
+  return snapshot.exists ? { ...decodeTimestamps(snapshot.data()), id: snapshot.id } : null;
+}
+
+/** Reads a document, inside transaction when one is given; null when it does not exist. */
+export async function readDocument(documentRef, transaction) {
+  return decodeSnapshot(await (transaction ? transaction.get(documentRef) : documentRef.get()));
+}
+
+/** Like readDocument, but throws not-found when the document does not exist. */
+export async function requireDocument(documentRef, transaction) {
+  const document = await readDocument(documentRef, transaction);
+  if (!document) throw createNotFoundError(documentRef.parent.id, documentRef.id);
+  return document;
+}
+
+/** Reads the documents that match query, inside transaction when one is given. */
+export async function readDocuments(query, transaction) {
+  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  return snapshot.docs.map(decodeSnapshot);
+}
+
+/** Yields the document snapshots that match query, in pages of at most pageSize. */
+export async function* readPages(query, pageSize = 250) {
+  let page = await query.limit(pageSize).get();
+  while (!page.empty) {
+    yield page.docs;
+    if (page.size < pageSize) return;
+    page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
+  }
+}

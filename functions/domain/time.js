@@ -1,0 +1,37 @@
+import moment from 'moment-timezone';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const DATE_FORMAT = 'YYYY-MM-DD';
+
+export function isValidDate(date) {
+  return typeof date === 'string' && moment.utc(date, DATE_FORMAT, true).isValid();
+}
+
+/** Returns the YYYY-MM-DD date that contains timeMs in timeZone. */
+export function getLocalDate(timeMs, timeZone) {
+  return moment.tz(timeMs, timeZone).format(DATE_FORMAT);
+}
+
+/** Returns the first instant of a YYYY-MM-DD date in timeZone. */
+export function getDayStartMs(date, timeZone) {
+  return moment.tz(date, DATE_FORMAT, timeZone).valueOf();
+}
+
+export function addDays(date, dayCount) {
+  return moment.utc(date, DATE_FORMAT).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+/** Counts the dates from startDate to endDate, both inclusive. */
+export function countDates(startDate, endDate) {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
+}
+
+/** Lists the dates from startDate to endDate, both inclusive. */
+export function listDates(startDate, endDate) {
+  const length = countDates(startDate, endDate);
+  return Array.from({ length }, (_, index) => addDays(startDate, index));
+}
