@@ -1,1 +1,9 @@
+export { acceptInvitation } from './acceptInvitation.js';
+export { createInvitation } from './createInvitation.js';
+export { createOrganisation } from './createOrganisation.js';
 export { getServerTime } from './getServerTime.js';
+export { removeUser } from './removeUser.js';
+export { revokeInvitation } from './revokeInvitation.js';
+export { syncClaims } from './syncClaims.js';
+export { updateOrganisation } from './updateOrganisation.js';
+export { updateUser } from './updateUser.js';
