@@ -26,7 +26,10 @@ const runState = defineEnumeration('State', [
 ]);
 const temperature = defineMeasurement('Temperature', '°C', -60, 150);
 
-/** The point catalog: asset type → point name → definition. [min, max] is the plausible range. */
+/**
+ * The point catalog: asset type → point name → definition. [min, max] is the plausible range.
+ * isMagnitude stores the absolute value. A value down to −negativeTolerance is stored as 0.
+ */
 export const POINTS = {
   rectifier: {
     dc_voltage_v: { ...defineMeasurement('DC bus voltage', 'V', 0, 100), isMagnitude: true },
@@ -55,7 +58,7 @@ export const POINTS = {
     coolant_temperature_c: defineMeasurement('Coolant temperature', '°C', -60, 150, 0),
   },
   solar: {
-    power_kw: defineMeasurement('Output', 'kW', 0, MAX_POWER_KW),
+    power_kw: { ...defineMeasurement('Output', 'kW', 0, MAX_POWER_KW), negativeTolerance: 0.5 },
     energy_kwh: defineCounter('Energy generated', 'kWh'),
     pv_voltage_v: defineMeasurement('Array voltage', 'V', 0, 1500, 0),
   },

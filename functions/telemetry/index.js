@@ -1,1 +1,1 @@
-export {};
+export { ingestTelemetry } from './ingestTelemetry.js';

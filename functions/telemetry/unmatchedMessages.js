@@ -1,0 +1,43 @@
+/** Counts unmatched messages per site, so that gateways never contend for one counter. */
+import { uniqBy } from 'es-toolkit';
+import { getDocumentRef } from '../common/database.js';
+import { encodeDocument, readDocument } from '../common/documents.js';
+import { getComparisonKey } from '../domain/text.js';
+
+const MAX_SOURCE_COUNT = 10;
+const INITIAL_COUNTER = { messageCount: 0, sources: [], requestTimesMs: [] };
+
+function getCounterRef({ orgId, siteId }) {
+  return getDocumentRef(orgId, 'unmatchedMessages', siteId);
+}
+
+function getSourceKey({ gatewayId, assetSerial }) {
+  return getComparisonKey(JSON.stringify([gatewayId, assetSerial]));
+}
+
+export async function readUnmatchedCounter(transaction, gateway) {
+  return (await readDocument(getCounterRef(gateway), transaction)) ?? INITIAL_COUNTER;
+}
+
+/**
+ * Adds messages, each {gatewayId, assetSerials}, to counter. assetSerials is [null] when gatewayId
+ * itself is unknown. The latest distinct sources are kept, newest first.
+ */
+export function writeUnmatchedCounter(transaction, gateway, { counter, messages, nowMs }) {
+  const { orgId, siteId, siteName } = gateway;
+  const newSources = messages.flatMap(({ gatewayId, assetSerials }) =>
+    assetSerials.map((assetSerial) => ({ gatewayId, assetSerial, lastSeenAt: nowMs })),
+  );
+  const sources = uniqBy([...newSources.reverse(), ...counter.sources], getSourceKey);
+  const document = {
+    id: siteId,
+    orgId,
+    siteId,
+    siteName,
+    messageCount: counter.messageCount + messages.length,
+    sources: sources.slice(0, MAX_SOURCE_COUNT),
+    requestTimesMs: counter.requestTimesMs,
+    updatedAt: nowMs,
+  };
+  transaction.set(getCounterRef(gateway), encodeDocument(document));
+}
