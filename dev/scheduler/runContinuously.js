@@ -1,0 +1,9 @@
+/** Runs every scheduled function every 5 seconds, until the process ends. */
+import { repeatTask } from '../repeatTask.js';
+import { runScheduledFunction, SCHEDULED_FUNCTIONS } from './scheduledFunctions.js';
+
+const INTERVAL_MS = 5000;
+
+for (const functionName of SCHEDULED_FUNCTIONS.keys()) {
+  repeatTask(functionName, INTERVAL_MS, () => runScheduledFunction(functionName));
+}
