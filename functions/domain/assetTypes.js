@@ -1,6 +1,7 @@
 const POWER_UNITS = ['kW', 'kVA'];
 
 export const DEFAULT_NOMINAL_VOLTAGE_V = 48;
+export const NOMINAL_VOLTAGES_V = [DEFAULT_NOMINAL_VOLTAGE_V, 24];
 
 /** Asset types in display order. */
 export const ASSET_TYPES = {

@@ -1,1 +1,11 @@
-export {};
+export { deleteAsset } from './deleteAsset.js';
+export { deleteGroup } from './deleteGroup.js';
+export { deleteSite } from './deleteSite.js';
+export { finishDeletions } from './finishDeletions.js';
+export { importAssets } from './importAssets.js';
+export { importSites } from './importSites.js';
+export { issueGatewayKeys } from './issueGatewayKeys.js';
+export { moveSites } from './moveSites.js';
+export { saveAsset } from './saveAsset.js';
+export { saveGroup } from './saveGroup.js';
+export { saveSite } from './saveSite.js';

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { getPointDefinition } from '../points.js';
+import { getComparisonKey } from '../text.js';
+import { createNumberSchema, createTextSchema, describeRule, makeNullable } from './fields.js';
+
+export const MAX_VALUE_MAP_SIZE = 32;
+
+const MAX_FACTOR = 1_000_000;
+
+/** The shape of an entry. findEntryIssue has the rules that depend on the asset. */
+export const pointMapEntrySchema = z.object({
+  sourcePoint: createTextSchema({ label: 'Device point name', maxLength: 80 }),
+  point: z.string({ error: 'Choose a reading.' }),
+  scale: makeNullable(
+    createNumberSchema({ label: 'Scale', min: -MAX_FACTOR, max: MAX_FACTOR }).refine(
+      (scale) => scale !== 0,
+      describeRule('must not be 0', 'Scale cannot be 0.'),
+    ),
+  ),
+  offset: makeNullable(createNumberSchema({ label: 'Offset', min: -MAX_FACTOR, max: MAX_FACTOR })),
+  valueMap: makeNullable(z.record(z.string(), z.number())),
+});
+
+function isCanonicalNumberText(text) {
+  return Number.isFinite(Number(text)) && String(Number(text)) === text;
+}
+
+function findValueMapIssue(valueMap, { label, stateLabels }) {
+  const pairs = Object.entries(valueMap ?? {});
+  if (pairs.length === 0 || pairs.length > MAX_VALUE_MAP_SIZE) {
+    return {
+      field: 'valueMap',
+      requirement: `must have 1 to ${MAX_VALUE_MAP_SIZE} values for an enumerated point`,
+      userMessage: `${label} needs 1 to ${MAX_VALUE_MAP_SIZE} device values.`,
+    };
+  }
+  if (!pairs.every(([key, state]) => isCanonicalNumberText(key) && state in stateLabels)) {
+    return {
+      field: 'valueMap',
+      requirement: `must map numbers to integers in [0, ${stateLabels.length - 1}]`,
+      userMessage: `Each device value must be a number that means one of: ${stateLabels.join(', ')}.`,
+    };
+  }
+  return null;
+}
+
+/** Returns {field, requirement, userMessage} for the first rule that entry breaks, or null. */
+export function findEntryIssue(entry, { assetType, otherEntries }) {
+  const sourceKey = getComparisonKey(entry.sourcePoint);
+  if (otherEntries.some(({ sourcePoint }) => getComparisonKey(sourcePoint) === sourceKey)) {
+    return {
+      field: 'sourcePoint',
+      requirement: 'must be unique in pointMap',
+      userMessage: `“${entry.sourcePoint}” is already mapped.`,
+    };
+  }
+  const definition = getPointDefinition(assetType, entry.point);
+  if (!definition) {
+    return {
+      field: 'point',
+      requirement: `must be a point of type ${assetType}`,
+      userMessage: 'Choose a reading that this type of asset has.',
+    };
+  }
+  if (otherEntries.some(({ point }) => point === entry.point)) {
+    return {
+      field: 'point',
+      requirement: 'must be unique in pointMap',
+      userMessage: `${definition.label} is already mapped.`,
+    };
+  }
+  if (definition.kind === 'enumeration') return findValueMapIssue(entry.valueMap, definition);
+  if (Object.keys(entry.valueMap ?? {}).length > 0) {
+    return {
+      field: 'valueMap',
+      requirement: 'must be absent unless the point is enumerated',
+      userMessage: `${definition.label} takes a scale and an offset, not a list of values.`,
+    };
+  }
+  return null;
+}
+
+/** Returns the stored form of a valid entry: with valueMap, or with scale and offset. */
+export function normalizeEntry({ sourcePoint, point, scale, offset, valueMap }, assetType) {
+  return getPointDefinition(assetType, point).kind === 'enumeration'
+    ? { sourcePoint, point, valueMap }
+    : { sourcePoint, point, scale: scale ?? 1, offset: offset ?? 0 };
+}

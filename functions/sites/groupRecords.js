@@ -1,0 +1,45 @@
+import { writeAuditEntry } from '../common/audit.js';
+import { getDocumentRef } from '../common/database.js';
+import { readDocument } from '../common/documents.js';
+import { createArgumentError } from '../common/errors.js';
+import { createRecord, readDocumentsById, updateRecord } from './records.js';
+import { GROUP_NAME_KEY, writeUniqueKey } from './uniqueKeys.js';
+
+/**
+ * Returns the group that sites are put in, or null for groupId null. Reading it in transaction
+ * keeps sites out of a group whose deletion has begun.
+ */
+export async function readTargetGroup(transaction, { orgId, groupId }) {
+  if (groupId === null) return null;
+  const group = await readDocument(getDocumentRef(orgId, 'groups', groupId), transaction);
+  if (!group)
+    throw createArgumentError('groupId', `groupId must be a group's id, got "${groupId}"`);
+  return group;
+}
+
+/** Returns a Map from id to name of the groups that hold sites. */
+export async function readGroupNames(transaction, { orgId, sites }) {
+  const ids = sites.map(({ groupId }) => groupId);
+  const groups = await readDocumentsById(transaction, { orgId, collectionName: 'groups', ids });
+  return new Map(groups.map(({ id, name }) => [id, name]));
+}
+
+/** Creates a group, or updates existing, with its key and audit entry. Returns its id. */
+export function writeGroup(transaction, { member, existing, values, nowMs }) {
+  const { orgId } = member;
+  const collectionName = 'groups';
+  if (existing) updateRecord(transaction, { collectionName, record: existing, values });
+  const groupId =
+    existing?.id ?? createRecord(transaction, { orgId, collectionName, values, nowMs });
+  const claim = { orgId, ownerId: groupId, oldValues: existing, newValues: values };
+  writeUniqueKey(transaction, GROUP_NAME_KEY, claim);
+  writeAuditEntry(transaction, {
+    member,
+    action: 'saveGroup',
+    targetName: values.name,
+    oldValues: existing && { name: existing.name },
+    newValues: values,
+    nowMs,
+  });
+  return groupId;
+}
