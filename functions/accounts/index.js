@@ -1,9 +1,12 @@
 export { acceptInvitation } from './acceptInvitation.js';
 export { createInvitation } from './createInvitation.js';
 export { createOrganisation } from './createOrganisation.js';
+export { deleteAccount } from './deleteAccount.js';
 export { getServerTime } from './getServerTime.js';
+export { recordError } from './recordError.js';
 export { removeUser } from './removeUser.js';
 export { revokeInvitation } from './revokeInvitation.js';
+export { sweepAccountDeletions } from './sweepAccountDeletions.js';
 export { syncClaims } from './syncClaims.js';
 export { updateOrganisation } from './updateOrganisation.js';
 export { updateUser } from './updateUser.js';

@@ -1,0 +1,24 @@
+import { database, getOrganisationRef } from '../common/database.js';
+import { readPages } from '../common/documents.js';
+import { deleteAuthUser } from './authUsers.js';
+import { accountDeletionsRef, errorReportsRef } from './references.js';
+
+async function deleteMatchingDocuments(query) {
+  for await (const snapshots of readPages(query.select())) {
+    const batch = database.batch();
+    for (const snapshot of snapshots) batch.delete(snapshot.ref);
+    await batch.commit();
+  }
+}
+
+/** Carries out an accountDeletions document and then deletes it. Every step can be repeated. */
+export async function finishAccountDeletion({ id: userId, orgId }) {
+  if (orgId) {
+    // Gateways go first, so that no telemetry arrives while the rest is deleted.
+    await deleteMatchingDocuments(database.collection('gateways').where('orgId', '==', orgId));
+    await database.recursiveDelete(getOrganisationRef(orgId));
+  }
+  await deleteMatchingDocuments(errorReportsRef.where('userId', '==', userId));
+  await deleteAuthUser(userId);
+  await accountDeletionsRef.doc(userId).delete();
+}
