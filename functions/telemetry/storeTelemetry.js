@@ -9,6 +9,7 @@ import {
 import { applyRequest } from '../domain/telemetry/applyRequest.js';
 import { countRequest, MAX_REQUESTS_PER_MINUTE } from '../domain/telemetry/rateLimit.js';
 import { getComparisonKey } from '../domain/text.js';
+import { writeEnergy } from '../energy/writeEnergy.js';
 import { parseMessages } from './parseMessages.js';
 import { getSiteContext, readSiteState, writeSiteState } from './siteState.js';
 import { readChangedTrends, writeTrend } from './trendDocuments.js';
@@ -45,13 +46,14 @@ async function countForeignMessages(transaction, gateway, { foreignMessages, now
 }
 
 async function storeMessages(transaction, siteState, { messages, nowMs }) {
-  const { gateway } = siteState;
+  const { orgId, siteId, gateway, organisation } = siteState;
   const hash = createHash('sha256').update(JSON.stringify(messages)).digest('base64');
-  const { state, response, trendSamples, unmatchedMessages } = applyRequest(
-    enforceRateLimit(siteState.state, nowMs),
-    { messages, hash },
-    getSiteContext(siteState, nowMs),
-  );
+  const { state, response, trendSamples, energyAmounts, fuelEvents, unmatchedMessages } =
+    applyRequest(
+      enforceRateLimit(siteState.state, nowMs),
+      { messages, hash },
+      getSiteContext(siteState, nowMs),
+    );
 
   const trends = await readChangedTrends(transaction, gateway, trendSamples);
   if (unmatchedMessages.length > 0) {
@@ -59,6 +61,8 @@ async function storeMessages(transaction, siteState, { messages, nowMs }) {
     writeUnmatchedCounter(transaction, gateway, { counter, messages: unmatchedMessages, nowMs });
   }
   for (const trend of trends) writeTrend(transaction, trend);
+  const { timeZone } = organisation;
+  writeEnergy(transaction, { orgId, siteId, timeZone, energyAmounts, fuelEvents });
   writeSiteState(transaction, siteState, { state, nowMs });
   return response;
 }

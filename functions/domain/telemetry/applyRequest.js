@@ -50,22 +50,28 @@ function listUnmatchedMessages(classifiedMessages, gatewayId) {
   });
 }
 
-function applyMessages(initialState, classifiedMessages, context) {
-  let state = initialState;
-  const trendSamples = classifiedMessages.flatMap(({ lateSamples }) => lateSamples);
+function applyMessages(state, classifiedMessages, context) {
+  const changes = {
+    state,
+    trendSamples: classifiedMessages.flatMap(({ lateSamples }) => lateSamples),
+    energyAmounts: [],
+    fuelEvents: [],
+    unmatchedMessages: listUnmatchedMessages(classifiedMessages, context.gatewayId),
+  };
   for (const message of classifiedMessages) {
-    const changes = applyMessage(state, message, context);
-    state = changes.state;
-    trendSamples.push(...changes.trendSamples);
+    const messageChanges = applyMessage(changes.state, message, context);
+    changes.state = messageChanges.state;
+    changes.trendSamples.push(...messageChanges.trendSamples);
+    changes.energyAmounts.push(...messageChanges.energyAmounts);
+    changes.fuelEvents.push(...messageChanges.fuelEvents);
   }
-  const unmatchedMessages = listUnmatchedMessages(classifiedMessages, context.gatewayId);
-  return { state, trendSamples, unmatchedMessages };
+  return changes;
 }
 
 /**
  * Applies one request to a site's monitoring state. messages are {timeMs, points}; hash identifies
  * the request's content; context is {gatewayId, assets, organisation, nowMs}.
- * Returns {state, response, trendSamples, unmatchedMessages}.
+ * Returns {state, response, trendSamples, energyAmounts, fuelEvents, unmatchedMessages}.
  */
 export function applyRequest(storedState, { messages, hash }, context) {
   const { assets, nowMs } = context;

@@ -11,6 +11,7 @@ export const INITIAL_MONITORING_STATE = {
   points: {},
   powerSource: 'unknown',
   powerSourceChangedAt: null,
+  energyState: {},
   fuelUsage: {},
   rejectedPoints: [],
   clockFault: null,
@@ -58,9 +59,14 @@ export function applyThresholds(state, { assets, organisation, nowMs }) {
   return updateOfflineAlarm({ ...state, alarms }, { organisation, nowMs });
 }
 
-/** Drops the readings of assetId and clears its alarms. */
+/** Drops the readings and meter state of assetId, and clears its alarms. */
 export function removeAsset(state, assetId, context) {
-  const points = omit(state.points, [assetId]);
-  const alarms = clearAlarms(state.alarms, (alarm) => alarm.assetId === assetId, context.nowMs);
-  return updatePowerSource({ ...state, points, alarms }, context);
+  const remainingState = {
+    ...state,
+    points: omit(state.points, [assetId]),
+    energyState: omit(state.energyState, [assetId]),
+    fuelUsage: omit(state.fuelUsage, [assetId]),
+    alarms: clearAlarms(state.alarms, (alarm) => alarm.assetId === assetId, context.nowMs),
+  };
+  return updatePowerSource(remainingState, context);
 }
