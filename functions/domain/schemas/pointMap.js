@@ -21,17 +21,28 @@ export const pointMapEntrySchema = z.object({
   valueMap: makeNullable(z.record(z.string(), z.number())),
 });
 
+function hasValueMap({ valueMap }) {
+  return Object.keys(valueMap ?? {}).length > 0;
+}
+
 function isCanonicalNumberText(text) {
   return Number.isFinite(Number(text)) && String(Number(text)) === text;
 }
 
-function findValueMapIssue(valueMap, { label, stateLabels }) {
+function findEnumerationIssue({ scale, offset, valueMap }, { label, stateLabels }) {
+  if ((scale ?? 1) !== 1 || (offset ?? 0) !== 0) {
+    return {
+      field: 'scale',
+      requirement: 'must be absent, with offset, for an enumerated point',
+      userMessage: `${label} takes a list of values, not a scale or an offset.`,
+    };
+  }
   const pairs = Object.entries(valueMap ?? {});
-  if (pairs.length === 0 || pairs.length > MAX_VALUE_MAP_SIZE) {
+  if (pairs.length > MAX_VALUE_MAP_SIZE) {
     return {
       field: 'valueMap',
-      requirement: `must have 1 to ${MAX_VALUE_MAP_SIZE} values for an enumerated point`,
-      userMessage: `${label} needs 1 to ${MAX_VALUE_MAP_SIZE} device values.`,
+      requirement: `must have at most ${MAX_VALUE_MAP_SIZE} values`,
+      userMessage: `${label} can have at most ${MAX_VALUE_MAP_SIZE} device values.`,
     };
   }
   if (!pairs.every(([key, state]) => isCanonicalNumberText(key) && state in stateLabels)) {
@@ -69,8 +80,8 @@ export function findEntryIssue(entry, { assetType, otherEntries }) {
       userMessage: `${definition.label} is already mapped.`,
     };
   }
-  if (definition.kind === 'enumeration') return findValueMapIssue(entry.valueMap, definition);
-  if (Object.keys(entry.valueMap ?? {}).length > 0) {
+  if (definition.kind === 'enumeration') return findEnumerationIssue(entry, definition);
+  if (hasValueMap(entry)) {
     return {
       field: 'valueMap',
       requirement: 'must be absent unless the point is enumerated',
@@ -80,9 +91,18 @@ export function findEntryIssue(entry, { assetType, otherEntries }) {
   return null;
 }
 
+/** Returns the valueMap of a device that reports the catalog's own state numbers. */
+export function getIdentityValueMap({ stateLabels }) {
+  return Object.fromEntries(stateLabels.map((_, state) => [state, state]));
+}
+
 /** Returns the stored form of a valid entry: with valueMap, or with scale and offset. */
-export function normalizeEntry({ sourcePoint, point, scale, offset, valueMap }, assetType) {
-  return getPointDefinition(assetType, point).kind === 'enumeration'
-    ? { sourcePoint, point, valueMap }
-    : { sourcePoint, point, scale: scale ?? 1, offset: offset ?? 0 };
+export function normalizeEntry(entry, assetType) {
+  const { sourcePoint, point } = entry;
+  const definition = getPointDefinition(assetType, point);
+  if (definition.kind !== 'enumeration') {
+    return { sourcePoint, point, scale: entry.scale ?? 1, offset: entry.offset ?? 0 };
+  }
+  const valueMap = hasValueMap(entry) ? entry.valueMap : getIdentityValueMap(definition);
+  return { sourcePoint, point, valueMap };
 }
