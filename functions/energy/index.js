@@ -1,1 +1,2 @@
-export {};
+export { getEnergyReport } from './getEnergyReport.js';
+export { rollUpEnergy } from './rollUpEnergy.js';

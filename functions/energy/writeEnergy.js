@@ -12,22 +12,21 @@ function getFuelEventId({ assetId, type, startedAt }) {
   return `${assetId}_${type}_${startedAt}`;
 }
 
+/** Writes one energyIntervals document. Its updatedAt marks it for the next roll-up. */
+export function writeSiteDay(writer, siteDay, setOptions = {}) {
+  const id = `${siteDay.siteId}_${siteDay.date}`;
+  const data = encodeDocument({ ...siteDay, id, updatedAt: FieldValue.serverTimestamp() });
+  writer.set(getDocumentRef(siteDay.orgId, 'energyIntervals', id), data, setOptions);
+}
+
 /**
  * Adds the results of applyEnergyMessage to transaction, without a read. The increments apply
  * exactly once, because the same transaction stores the counter baselines that they came from.
  */
 export function writeEnergy(transaction, { orgId, siteId, timeZone, energyAmounts, fuelEvents }) {
   for (const { date, intervals } of spreadOverDays(energyAmounts, timeZone)) {
-    const id = `${siteId}_${date}`;
-    const siteDay = encodeDocument({
-      id,
-      orgId,
-      siteId,
-      date,
-      intervals: mapValues(intervals, createIncrements),
-      updatedAt: FieldValue.serverTimestamp(),
-    });
-    transaction.set(getDocumentRef(orgId, 'energyIntervals', id), siteDay, { merge: true });
+    const siteDay = { orgId, siteId, date, intervals: mapValues(intervals, createIncrements) };
+    writeSiteDay(transaction, siteDay, { merge: true });
   }
 
   const latestEventsById = keyBy(fuelEvents, getFuelEventId);

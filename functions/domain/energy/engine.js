@@ -1,6 +1,5 @@
 /** Measures a generator's run hours and fuel. */
 import { RUN_STATE } from '../points.js';
-import { IDLE_POWER_KW } from '../powerSource.js';
 import { isStale } from '../siteStatus.js';
 import { HOUR_MS } from '../time.js';
 import { applyMeterSample, INITIAL_METER, integrateRate } from './meter.js';
@@ -8,6 +7,9 @@ import { applyLevelSample } from './tank.js';
 
 const RUNNING_STATES = [RUN_STATE.running, RUN_STATE.coolingDown];
 const STOPPED_STATES = [RUN_STATE.stopped, RUN_STATE.fault];
+
+/** The meter of a stopped generator reads up to this output. */
+const MAX_STOPPED_OUTPUT_KW = 0.1;
 
 /** Sets the plausibility limit of fuel_used_l when the asset has no tankLitres. */
 const DEFAULT_TANK_LITRES = 1000;
@@ -22,7 +24,7 @@ function createAmounts(spans, field) {
 /** Returns null when the message does not say. Output stands in for a missing run_state. */
 function getIsRunning(values, hasFreshRunState) {
   if ('run_state' in values) return RUNNING_STATES.includes(values.run_state);
-  return 'power_kw' in values && !hasFreshRunState ? values.power_kw > IDLE_POWER_KW : null;
+  return 'power_kw' in values && !hasFreshRunState ? values.power_kw > MAX_STOPPED_OUTPUT_KW : null;
 }
 
 /** Returns {state, amounts, isStopped}. isStopped is true only with a fresh run_state. */
@@ -53,7 +55,8 @@ export function measureRunTime(state = INITIAL_RUN_TIME, { values, ts, offlineAf
 
 /** Whether a generator's amount shows that its engine ran, as a counter does after a gap. */
 export function isEvidenceOfRun({ field, value, startMs, endMs }) {
-  const idleValue = field === 'generatedKwh' ? (IDLE_POWER_KW * (endMs - startMs)) / HOUR_MS : 0;
+  const idleValue =
+    field === 'generatedKwh' ? (MAX_STOPPED_OUTPUT_KW * (endMs - startMs)) / HOUR_MS : 0;
   return value > idleValue;
 }
 

@@ -7,21 +7,23 @@ import { DAY_MS } from '../time.js';
 import { getSpanShare } from './spans.js';
 
 const WINDOW_MS = 7 * DAY_MS;
+const NO_DAY_USAGE = { fuelLitres: 0, runHours: 0 };
 
 function getWindowStartMs({ startMs, endMs }) {
   return Math.max(startMs, endMs - WINDOW_MS);
 }
 
-/** Adds a generator's amounts, of which there is at least one. usage is undefined at first. */
-export function addFuelUsage(usage, amounts) {
-  const startMs = usage?.startMs ?? Math.min(...amounts.map((amount) => amount.startMs));
-  const endMs = Math.max(usage?.endMs ?? startMs, ...amounts.map((amount) => amount.endMs));
+/** Adds the amounts of a generator's message at ts. usage is undefined before its first. */
+export function addFuelUsage(usage, { amounts, ts }) {
+  const engineAmounts = amounts.filter(({ field }) => field in NO_DAY_USAGE);
+  const startMs = usage?.startMs ?? ts;
+  const endMs = Math.max(usage?.endMs ?? ts, ts);
   const firstDayMs = Math.floor(getWindowStartMs({ startMs, endMs }) / DAY_MS) * DAY_MS;
 
   const days = range(firstDayMs, endMs + 1, DAY_MS).map((dayMs) => {
     const storedDay = usage?.days.find((day) => day.startMs === dayMs);
-    const day = { startMs: dayMs, fuelLitres: 0, runHours: 0, ...storedDay };
-    for (const amount of amounts) {
+    const day = { startMs: dayMs, ...NO_DAY_USAGE, ...storedDay };
+    for (const amount of engineAmounts) {
       day[amount.field] += getSpanShare(amount, dayMs, dayMs + DAY_MS) ?? 0;
     }
     return day;

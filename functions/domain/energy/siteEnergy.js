@@ -57,12 +57,8 @@ export function applyEnergyMessage(previous, { assets, samples, ts, offlineAfter
     energyState[asset.id] = measurement.state;
     energyAmounts.push(...measurement.amounts);
     fuelEvents.push(...measurement.fuelEvents);
-
-    const engineAmounts = measurement.amounts.filter(
-      ({ field }) => field === 'fuelLitres' || field === 'runHours',
-    );
-    if (engineAmounts.length > 0) {
-      fuelUsage[asset.id] = addFuelUsage(fuelUsage[asset.id], engineAmounts);
+    if (asset.type === 'generator') {
+      fuelUsage[asset.id] = addFuelUsage(fuelUsage[asset.id], { amounts: measurement.amounts, ts });
     }
   }
   return { energyState, fuelUsage, energyAmounts, fuelEvents };
