@@ -1,5 +1,5 @@
 /** Spreads energy amounts over the hours of the organisation's local days. */
-import { maxBy, minBy, range } from 'es-toolkit';
+import { maxBy, memoize, minBy, range } from 'es-toolkit';
 import { addDays, DAY_MS, getDayStartMs, getLocalDate, HOUR_MS, listDates } from '../time.js';
 import { getSpanShare } from './spans.js';
 
@@ -14,6 +14,11 @@ export function listLocalHours(date, timeZone) {
     endMs: Math.min(startMs + HOUR_MS, dayEndMs),
   }));
 }
+
+/** Every request of an organisation's day needs the same hours, and time zone lookups are slow. */
+const getCachedHours = memoize(({ date, timeZone }) => listLocalHours(date, timeZone), {
+  getCacheKey: ({ date, timeZone }) => `${date} ${timeZone}`,
+});
 
 function limitSpread(amount) {
   const startMs = amount.endMs - MAX_SPREAD_MS;
@@ -45,6 +50,9 @@ export function spreadOverDays(energyAmounts, timeZone) {
   const startDate = getLocalDate(minBy(amounts, (amount) => amount.startMs).startMs, timeZone);
   const endDate = getLocalDate(maxBy(amounts, (amount) => amount.endMs).endMs, timeZone);
   return listDates(startDate, endDate)
-    .map((date) => ({ date, intervals: buildIntervals(amounts, listLocalHours(date, timeZone)) }))
+    .map((date) => ({
+      date,
+      intervals: buildIntervals(amounts, getCachedHours({ date, timeZone })),
+    }))
     .filter(({ intervals }) => Object.keys(intervals).length > 0);
 }
