@@ -1,0 +1,385 @@
+import { ASSET_TYPES } from '@mastwatch/functions/domain/assetTypes';
+import { DAY_MS, MINUTE_MS } from '@mastwatch/functions/domain/time';
+import { getTrendSlotStartMs, listTrendSamples } from '@mastwatch/functions/domain/trends';
+import { range, sumBy } from 'es-toolkit';
+import fc from 'fast-check';
+import { createGatewayClient } from '../../../dev/client/gatewayClient.js';
+import { getFunctionUrl } from '../../../dev/client/http.js';
+import { createAdmin, createEquippedSite, createGateway } from '../../support/fixtures.js';
+import { updateStoredDocument } from '../../support/storedDocuments.js';
+import { createBodyArbitrary } from '../../unit/telemetry/arbitraries.js';
+import { readAlarms, readSiteCollection, readSiteDocument } from './siteDocuments.js';
+
+const LOW_FUEL = { 'DG-1': { fuel_pct: 18.5 } };
+
+let admin;
+
+beforeAll(async () => {
+  admin = await createAdmin();
+});
+
+describe('200', () => {
+  test('stores the reading, raises the alarm and updates the site', async () => {
+    const site = await createEquippedSite(admin);
+    const assetId = site.assetIds.generator;
+    const ts = Date.now() - MINUTE_MS;
+
+    const response = await site.gateway.reportValues(LOW_FUEL, ts);
+
+    expect(response.body).toEqual({ acceptedCount: 1, rejectedPoints: [] });
+    expect((await readSiteDocument(admin, site, 'readings')).points).toEqual({
+      [assetId]: { fuel_pct: { assetId, point: 'fuel_pct', value: 18.5, unit: '%', ts } },
+    });
+    expect(await readAlarms(admin, site)).toMatchObject([
+      {
+        siteName: 'Menengai Ridge',
+        assetId,
+        assetName: 'Generator 1',
+        type: 'low_fuel',
+        severity: 'major',
+        isOpen: true,
+        raisedAt: ts,
+        clearedAt: null,
+        ackBy: null,
+        ackNote: null,
+      },
+    ]);
+    expect(await readSiteDocument(admin, site, 'sites')).toMatchObject({
+      status: 'alarm',
+      alarmCountsByType: { low_fuel: 1 },
+    });
+  });
+
+  test('clears the alarm and its count on the site', async () => {
+    const site = await createEquippedSite(admin);
+    await site.gateway.reportValues(LOW_FUEL);
+    const ts = Date.now();
+
+    await site.gateway.reportValues({ 'DG-1': { fuel_pct: 26 } }, ts);
+
+    expect(await readAlarms(admin, site)).toMatchObject([{ isOpen: false, clearedAt: ts }]);
+    expect((await readSiteDocument(admin, site, 'sites')).alarmCountsByType).toEqual({});
+  });
+
+  test('keeps the readings that a later message leaves out', async () => {
+    const site = await createEquippedSite(admin);
+    await site.gateway.reportValues(LOW_FUEL);
+    const { points } = await readSiteDocument(admin, site, 'readings');
+
+    await site.gateway.reportValues({ 'DG-1': { run_state: 1 } });
+
+    expect(await readSiteDocument(admin, site, 'readings')).toMatchObject({
+      points,
+      powerSource: 'generator',
+    });
+  });
+
+  test('sets lastSeenAt to the receive time of a message with no points', async () => {
+    const site = await createEquippedSite(admin, { assetTypes: [] });
+    const startMs = Date.now();
+
+    await site.gateway.reportValues({}, startMs - DAY_MS);
+
+    expect((await readSiteDocument(admin, site, 'readings')).lastSeenAt).toBeGreaterThanOrEqual(
+      startMs,
+    );
+  });
+
+  test('leaves the site document unchanged after a routine message', async () => {
+    const site = await createEquippedSite(admin);
+    await site.gateway.reportValues({ 'DG-1': { fuel_pct: 80 } });
+    const firstDocument = await readSiteDocument(admin, site, 'sites');
+
+    await site.gateway.reportValues({ 'DG-1': { fuel_pct: 79 } });
+
+    expect(await readSiteDocument(admin, site, 'sites')).toEqual(firstDocument);
+  });
+
+  test('matches gatewayId whatever its letter case and outer spaces', async () => {
+    const { gateway, gatewayId } = await createEquippedSite(admin, { assetTypes: [] });
+
+    const response = await gateway.ingestTelemetry({
+      ...gateway.buildMessage({}),
+      gatewayId: ` ${gatewayId.toLowerCase()} `,
+    });
+
+    expect(response.status).toBe(200);
+  });
+
+  test('keeps two organisations with the same gatewayId apart', async () => {
+    const otherAdmin = await createAdmin();
+    const site = await createEquippedSite(admin);
+    const otherSite = await createEquippedSite(otherAdmin, { gatewayId: site.gatewayId });
+
+    await otherSite.gateway.reportValues(LOW_FUEL);
+
+    expect(await readAlarms(otherAdmin, otherSite)).toHaveLength(1);
+    expect(await readSiteDocument(admin, site, 'readings')).toBeNull();
+  });
+
+  describe('a day’s buffer that is delivered twice', () => {
+    const startMs = getTrendSlotStartMs(Date.now() - DAY_MS);
+    let site;
+    let responses;
+
+    beforeAll(async () => {
+      site = await createEquippedSite(admin, { assetTypes: ['grid_meter'] });
+      const { buildMessage, ingestTelemetry } = site.gateway;
+      const messages = range(288).map((index) =>
+        buildMessage({ 'GM-1': { energy_kwh: 100 + index } }, startMs + index * 5 * MINUTE_MS),
+      );
+      responses = [await ingestTelemetry(messages), await ingestTelemetry(messages)];
+    });
+
+    test('gets the same response both times', () => {
+      const expectedResponse = { status: 200, body: { acceptedCount: 288, rejectedPoints: [] } };
+
+      expect(responses).toMatchObject([expectedResponse, expectedResponse]);
+    });
+
+    test('has its energy counted once', async () => {
+      const days = await readSiteCollection(admin, site, 'energyIntervals');
+
+      const intervals = days.flatMap((day) => Object.values(day.intervals));
+      expect(sumBy(intervals, ({ generatedKwh }) => generatedKwh)).toBeCloseTo(287);
+    });
+
+    test('fills 96 trend slots', async () => {
+      const trends = await readSiteCollection(admin, site, 'trends');
+
+      const samples = listTrendSamples(trends, {
+        assetId: site.assetIds.grid_meter,
+        point: 'energy_kwh',
+        startMs,
+        endMs: startMs + DAY_MS - 1,
+      });
+      expect(samples.map(({ value }) => value)).toEqual(range(100, 388, 3));
+    });
+  });
+
+  test('adds to the trend of earlier requests', async () => {
+    const site = await createEquippedSite(admin);
+    const endMs = getTrendSlotStartMs(Date.now());
+    const startMs = endMs - 30 * MINUTE_MS;
+
+    await site.gateway.reportValues({ 'DG-1': { fuel_pct: 80 } }, startMs);
+    await site.gateway.reportValues({ 'DG-1': { fuel_pct: 78 } }, endMs);
+    await site.gateway.reportValues({ 'DG-1': { fuel_pct: 79 } }, endMs - MINUTE_MS);
+
+    const trends = await readSiteCollection(admin, site, 'trends');
+    const samples = listTrendSamples(trends, {
+      assetId: site.assetIds.generator,
+      point: 'fuel_pct',
+      startMs,
+      endMs,
+    });
+    expect(samples.map(({ value }) => value)).toEqual([80, 79, 78]);
+  });
+
+  test('counts each message with an unknown serial and lists the serial once', async () => {
+    const site = await createEquippedSite(admin);
+
+    await site.gateway.reportValues({ ...LOW_FUEL, 'a/b.c': { fuel_pct: 50, run_state: 1 } });
+    await site.gateway.reportValues({ 'a/b.c': { fuel_pct: 49 } });
+
+    expect(await readSiteDocument(admin, site, 'unmatchedMessages')).toMatchObject({
+      messageCount: 2,
+      sources: [{ gatewayId: site.gatewayId, assetSerial: 'a/b.c' }],
+    });
+  });
+});
+
+describe('a refused request', () => {
+  let site;
+  let message;
+  let revokedKey;
+
+  beforeAll(async () => {
+    site = await createEquippedSite(admin);
+    revokedKey = site.gateway.gatewayKey;
+    site.gateway = await createGateway(admin, site);
+    message = site.gateway.buildMessage(LOW_FUEL);
+  });
+
+  const readReadings = () => readSiteDocument(admin, site, 'readings');
+
+  function sendText(method, body) {
+    const headers = {
+      authorization: `Bearer ${site.gateway.gatewayKey}`,
+      'content-type': 'application/octet-stream',
+    };
+    return fetch(getFunctionUrl('ingestTelemetry'), { method, headers, body });
+  }
+
+  test.each([
+    ['no key', () => null],
+    ['a malformed key', () => 'not-a-key'],
+    ['a wrong key', () => `mwk_${site.siteId}_${'0'.repeat(40)}`],
+    ['the key of no site', () => `mwk_unknown_${'0'.repeat(40)}`],
+    ['a revoked key', () => revokedKey],
+    ['an Administrator’s ID token', () => admin.idToken],
+  ])('gets 401 with %s and stores nothing', async (_description, getKey) => {
+    const gateway = createGatewayClient({ gatewayId: site.gatewayId, gatewayKey: getKey() });
+
+    const response = await gateway.reportValues({ ...LOW_FUEL, 'XX-1': { fuel_pct: 1 } });
+
+    expect(response).toMatchObject({ status: 401, body: { error: { code: 'invalid_key' } } });
+    expect(await readReadings()).toBeNull();
+    expect(await readSiteDocument(admin, site, 'unmatchedMessages')).toBeNull();
+  });
+
+  test.each([
+    [{ gatewayId: null }, 'gatewayId must be non-empty text, got null'],
+    [{ points: 'none' }, 'points must be an array, got "none"'],
+    [
+      { ts: '2024-05-02 08:15' },
+      'ts must be an ISO 8601 time with Z or an offset, such as 2024-05-02T08:15:00Z, got "2024-05-02 08:15"',
+    ],
+  ])('gets 400 that names the field and value of %j', async (fields, expectedMessage) => {
+    const response = await site.gateway.ingestTelemetry({ ...message, ...fields });
+
+    expect(response).toMatchObject({
+      status: 400,
+      body: { error: { code: 'malformed_body', message: expectedMessage } },
+    });
+  });
+
+  test('gets 400 for a batch with one malformed message, and none of it is stored', async () => {
+    const response = await site.gateway.ingestTelemetry([message, { ...message, points: 7 }]);
+
+    expect(response).toMatchObject({
+      status: 400,
+      body: { error: { message: '1.points must be an array, got 7' } },
+    });
+    expect(await readReadings()).toBeNull();
+  });
+
+  test.each([
+    ['truncated JSON', '{"gatewayId":'],
+    ['an empty batch', '[]'],
+    ['JSON nested 50,000 deep', '['.repeat(50_000) + ']'.repeat(50_000)],
+  ])('gets 400 for %s', async (_description, text) => {
+    expect((await sendText('POST', text)).status).toBe(400);
+  });
+
+  test('gets 405 for GET', async () => {
+    const response = await sendText('GET');
+
+    expect(response.status).toBe(405);
+    expect(response.headers.get('allow')).toBe('POST');
+  });
+
+  test.each([
+    ['501 messages', () => Array(501).fill(message)],
+    ['501 points in a message', () => ({ ...message, points: Array(501).fill(message.points[0]) })],
+    ['over 1 MiB', () => ({ ...message, padding: 'x'.repeat(1024 * 1024) })],
+  ])('gets 413 for %s and stores nothing', async (_description, buildBody) => {
+    const response = await site.gateway.ingestTelemetry(buildBody());
+
+    expect(response).toMatchObject({ status: 413, body: { error: { code: 'too_large' } } });
+    expect(await readReadings()).toBeNull();
+  });
+});
+
+test('accepts 500 messages, one of them with 500 points', async () => {
+  const { gateway } = await createEquippedSite(admin);
+  const message = gateway.buildMessage(LOW_FUEL);
+  const largestMessage = { ...message, points: Array(500).fill(message.points[0]) };
+
+  const response = await gateway.ingestTelemetry([largestMessage, ...Array(499).fill(message)]);
+
+  expect(response.body.acceptedCount).toBe(999);
+});
+
+describe('404', () => {
+  test('counts a message with another gatewayId and stores none of its batch', async () => {
+    const site = await createEquippedSite(admin);
+    const message = site.gateway.buildMessage(LOW_FUEL);
+
+    const response = await site.gateway.ingestTelemetry([
+      message,
+      { ...message, gatewayId: 'GW-X' },
+    ]);
+
+    expect(response).toMatchObject({ status: 404, body: { error: { code: 'unknown_gateway' } } });
+    expect(await readSiteDocument(admin, site, 'readings')).toBeNull();
+    expect(await readSiteDocument(admin, site, 'unmatchedMessages')).toMatchObject({
+      messageCount: 1,
+      sources: [{ gatewayId: 'GW-X', assetSerial: null }],
+    });
+  });
+
+  test('counts a message with the key of a deleted site', async () => {
+    const site = await createEquippedSite(admin);
+    await site.gateway.reportValues(LOW_FUEL);
+    await admin.call('deleteSite', { siteId: site.siteId });
+
+    const response = await site.gateway.reportValues(LOW_FUEL);
+
+    expect(response.status).toBe(404);
+    expect(await readSiteDocument(admin, site, 'readings')).toBeNull();
+    expect(await readSiteDocument(admin, site, 'unmatchedMessages')).toMatchObject({
+      messageCount: 1,
+    });
+  });
+});
+
+test('answers the 301st request of a minute with 429 and Retry-After', async () => {
+  const site = await createEquippedSite(admin);
+  await site.gateway.reportValues({});
+  const { ingestState } = await readSiteDocument(admin, site, 'readings');
+  await updateStoredDocument(`orgs/${admin.orgId}/readings/${site.siteId}`, {
+    ingestState: JSON.stringify({
+      ...JSON.parse(ingestState),
+      requestTimesMs: Array(299).fill(Date.now()),
+    }),
+  });
+
+  const responses = [
+    await site.gateway.reportValues({}),
+    await site.gateway.reportValues(LOW_FUEL),
+  ];
+
+  expect(responses.map(({ status }) => status)).toEqual([200, 429]);
+  expect(responses[1].headers.get('retry-after')).toMatch(/^[1-9]\d?$/);
+  expect(await readAlarms(admin, site)).toEqual([]);
+});
+
+test('answers 503 and stores nothing when the site’s state cannot be loaded', async () => {
+  const site = await createEquippedSite(admin);
+  await site.gateway.reportValues({});
+  await updateStoredDocument(`orgs/${admin.orgId}/readings/${site.siteId}`, { ingestState: '{' });
+
+  const response = await site.gateway.reportValues(LOW_FUEL);
+
+  expect(response).toMatchObject({ status: 503, body: { error: { code: 'unavailable' } } });
+  expect(await readAlarms(admin, site)).toEqual([]);
+});
+
+test('raises one alarm when two requests of a gateway overlap', async () => {
+  const site = await createEquippedSite(admin);
+  const ts = Date.now();
+
+  const responses = await Promise.all(
+    [18, 17].map((fuelPct) => site.gateway.reportValues({ 'DG-1': { fuel_pct: fuelPct } }, ts)),
+  );
+
+  expect(responses.map(({ status }) => status)).toEqual([200, 200]);
+  expect(await readAlarms(admin, site)).toHaveLength(1);
+});
+
+test('answers any JSON body with 200, 400 or 404, never a server error', async () => {
+  const { gateway, gatewayId } = await createEquippedSite(admin, {
+    assetTypes: Object.keys(ASSET_TYPES),
+  });
+  const property = fc.asyncProperty(
+    createBodyArbitrary({ gatewayId, nowMs: Date.now() }),
+    async (body) => {
+      const { status } = await gateway.ingestTelemetry([body].flat());
+
+      expect([200, 400, 404]).toContain(status);
+    },
+  );
+
+  await fc.assert(property, { seed: 20240502, numRuns: 40, endOnFailure: true });
+});
