@@ -1,0 +1,83 @@
+import { ALARM_TYPES } from '@mastwatch/functions/domain/alarms/alarmTypes';
+import { MINUTE_MS } from '@mastwatch/functions/domain/time';
+import { TextButton } from '../../components/controls/TextButton';
+import { IconTile } from '../../components/display/IconTile';
+import { Quantity } from '../../components/display/Metric';
+import { ListRow } from '../../components/layout/ListRow';
+import { ListSection } from '../../components/layout/ListSection';
+import { SectionTitle } from '../../components/layout/SectionTitle';
+import { QueryState } from '../../components/states/QueryState';
+import { formatNumber } from '../../helpers/formatNumbers';
+import { formatDayAndTime } from '../../helpers/formatTimes';
+import { joinDetails } from '../../helpers/text';
+import { useClock } from '../../hooks/useClock';
+import { useIsOffline } from '../../hooks/useConnection';
+import { usePagedQuery } from '../../hooks/useLiveData';
+
+const FIRST_PAGE_SIZE = 5;
+
+const EVENT_SYMBOLS = {
+  refill: { label: 'Refill', sign: '+', icon: 'gas-station-outline', color: 'online' },
+  loss: {
+    label: ALARM_TYPES.fuel_loss.label,
+    sign: '−',
+    icon: 'water-alert-outline',
+    color: 'major',
+  },
+};
+
+function FuelEventRow({ event }) {
+  const clock = useClock(MINUTE_MS);
+  const { label, sign, icon, color } = EVENT_SYMBOLS[event.type];
+  const levels = `${formatNumber(event.fromPct)}%\u00A0to\u00A0${formatNumber(event.toPct)}%`;
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} color={color} />}
+      title={label}
+      subtitle={joinDetails(formatDayAndTime(event.startedAt, clock), levels)}
+      trailing={
+        event.litres === null ? null : (
+          <Quantity value={sign + formatNumber(event.litres)} unit="L" />
+        )
+      }
+    />
+  );
+}
+
+/** Lists a generator's refills and suspected losses, newest first. */
+export function FuelEventsCard({ assetId }) {
+  const isOffline = useIsOffline();
+  const query = usePagedQuery(
+    {
+      collectionName: 'fuelEvents',
+      filters: [['assetId', '==', assetId]],
+      order: ['startedAt', 'desc'],
+    },
+    FIRST_PAGE_SIZE,
+  );
+
+  return (
+    <>
+      <SectionTitle title="Refills and losses" />
+      <QueryState query={query} skeletonHeights={[66]}>
+        {(events) => (
+          <ListSection>
+            {events.map((event) => (
+              <FuelEventRow key={event.id} event={event} />
+            ))}
+            {events.length === 0 ? (
+              <ListRow
+                leading={<IconTile icon={EVENT_SYMBOLS.refill.icon} color="textMuted" />}
+                title="None recorded yet"
+                subtitle="Rises in the fuel level appear here, and so do falls while the engine is stopped."
+              />
+            ) : null}
+            {query.hasMore && !isOffline ? (
+              <TextButton label="Show more" isBusy={query.isLoadingMore} onPress={query.loadMore} />
+            ) : null}
+          </ListSection>
+        )}
+      </QueryState>
+    </>
+  );
+}
