@@ -4,6 +4,6 @@ import { runScheduledFunction, SCHEDULED_FUNCTIONS } from './scheduledFunctions.
 
 const INTERVAL_MS = 5000;
 
-for (const functionName of SCHEDULED_FUNCTIONS.keys()) {
-  repeatTask(functionName, INTERVAL_MS, () => runScheduledFunction(functionName));
+for (const taskName of SCHEDULED_FUNCTIONS.keys()) {
+  repeatTask(() => runScheduledFunction(taskName), { intervalMs: INTERVAL_MS, taskName });
 }
