@@ -1,4 +1,5 @@
 import moment from 'moment-timezone';
+import { z } from 'zod';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -7,8 +8,10 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const DATE_FORMAT = 'YYYY-MM-DD';
 
+const isoDateSchema = z.iso.date();
+
 export function isValidDate(date) {
-  return typeof date === 'string' && moment.utc(date, DATE_FORMAT, true).isValid();
+  return isoDateSchema.safeParse(date).success;
 }
 
 /** Returns the YYYY-MM-DD date that contains timeMs in timeZone. */

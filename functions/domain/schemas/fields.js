@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizeText } from '../normalizeText.js';
 import { isValidDate } from '../time.js';
 
 const DOCUMENT_ID_PATTERN = /^[A-Za-z0-9][\w-]{0,127}$/;
@@ -19,6 +20,7 @@ function formatBound(bound) {
 export function createTextSchema({ label, maxLength, isOptional = false }) {
   const schema = z
     .string()
+    .overwrite(normalizeText)
     .trim()
     .refine(
       (text) => isOptional || text.length > 0,

@@ -2,7 +2,10 @@ const MAX_QUOTED_LENGTH = 80;
 
 /** Returns value as JSON, truncated for use in an error message. */
 export function quoteValue(value) {
-  const json = JSON.stringify(value) ?? 'undefined';
+  // JSON.parse accepts nesting that overflows the stack of JSON.stringify.
+  const omitNestedObjects = (_key, child) =>
+    child !== value && child !== null && typeof child === 'object' ? '…' : child;
+  const json = JSON.stringify(value, omitNestedObjects) ?? 'undefined';
   return json.length > MAX_QUOTED_LENGTH ? `${json.slice(0, MAX_QUOTED_LENGTH)}…` : json;
 }
 

@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../theme/tokens';
+import { TextButton } from '../controls/TextButton';
+import { AppText } from '../display/AppText';
+import { Row } from './Stack';
+
+/** A heading between cards. action holds TextButton's props; isQuiet is the style of Settings. */
+export function SectionTitle({ title, action, isQuiet }) {
+  return (
+    <Row style={styles.row}>
+      <AppText
+        role="heading"
+        variant={isQuiet ? 'captionStrong' : 'heading'}
+        color={isQuiet ? 'textMuted' : 'text'}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {action ? <TextButton {...action} style={styles.action} /> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginTop: SPACE.sm, paddingHorizontal: SPACE.xs },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { marginVertical: -SPACE.md, flexShrink: 1 },
+});

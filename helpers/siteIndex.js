@@ -1,0 +1,36 @@
+/** A site index is {sites, sitesById}: the same objects, sorted by name and in a Map. */
+import { compareSortKeys, createSortKey, normalizeSearchText } from './text';
+
+export const EMPTY_SITE_INDEX = { sites: [], sitesById: new Map() };
+
+/** The fields that prepareSite derives, which the cache leaves out. */
+export const DERIVED_SITE_FIELDS = ['storedStatus', 'sortKey', 'searchText'];
+
+/** Adds derived fields. storedStatus keeps the document's status while a live one overlays it. */
+export function prepareSite(document) {
+  const { status, name, code, gatewayId } = document;
+  return {
+    ...document,
+    storedStatus: status,
+    sortKey: createSortKey(`${name}\t${code}`),
+    searchText: normalizeSearchText(`${name} ${code} ${gatewayId}`),
+  };
+}
+
+/**
+ * Returns index with changes applied. changes maps a siteId to its prepared site, or to null
+ * when it was deleted. Unchanged sites keep their identity, so their rows do not render again.
+ */
+export function applySiteChanges(index, changes) {
+  const sitesById = new Map(index.sitesById);
+  let isOrderChanged = false;
+  for (const [siteId, site] of changes) {
+    isOrderChanged ||= site?.sortKey !== sitesById.get(siteId)?.sortKey;
+    if (site) sitesById.set(siteId, site);
+    else sitesById.delete(siteId);
+  }
+  const sites = isOrderChanged
+    ? [...sitesById.values()].sort(compareSortKeys)
+    : index.sites.map((site) => changes.get(site.id) ?? site);
+  return { sites, sitesById };
+}

@@ -1,0 +1,91 @@
+import { sortBy } from 'es-toolkit';
+import { watchQuery, watchQueryChanges } from '../api/documents';
+import { applySiteChanges, EMPTY_SITE_INDEX, prepareSite } from '../helpers/siteIndex';
+import { createSortKey } from '../helpers/text';
+import { getServerNowMs } from './clockStore';
+import { createMemberStore } from './memberStores';
+
+const OPEN_ALARMS_QUERY = {
+  collectionName: 'alarms',
+  filters: [['isOpen', '==', true]],
+  order: ['raisedAt', 'desc'],
+};
+
+export const useFleetStore = createMemberStore(() => ({
+  ...EMPTY_SITE_INDEX,
+  groups: [],
+  openAlarms: [],
+  /** Whether the collections have come from the server or from the cache. */
+  isLoaded: false,
+  /** Whether every listener is in sync with the server. */
+  isLive: false,
+  /** When the data was last in sync; meaningful while isLive is false. */
+  syncedAt: null,
+}));
+
+function prepareSiteChanges(changes) {
+  return new Map([...changes].map(([siteId, site]) => [siteId, site && prepareSite(site)]));
+}
+
+/** Overlays live statuses, a Map from siteId to status, on the sites' stored ones. */
+export function overlaySiteStatuses(statuses) {
+  const fleet = useFleetStore.getState();
+  const changes = new Map();
+  for (const [siteId, status] of statuses) {
+    const site = fleet.sitesById.get(siteId);
+    if (site.status !== status) changes.set(siteId, { ...site, status });
+  }
+  if (changes.size > 0) useFleetStore.setState(applySiteChanges(fleet, changes));
+}
+
+function markFleetInterrupted() {
+  if (!useFleetStore.getState().isLive) return;
+  useFleetStore.setState({ isLive: false, syncedAt: getServerNowMs() });
+}
+
+/** Listens to the organisation's sites, groups and open alarms. Returns the unsubscribe function. */
+export function watchFleet(orgId, onError) {
+  const unsyncedNames = new Set(['sites', 'groups', 'openAlarms']);
+  let hasServerSites = false;
+
+  function createListener(name, getUpdate) {
+    const onInterrupted = () => {
+      unsyncedNames.add(name);
+      markFleetInterrupted();
+    };
+    return {
+      onInterrupted,
+      onData: (data) => {
+        unsyncedNames.delete(name);
+        const syncState = unsyncedNames.size === 0 ? { isLoaded: true, isLive: true } : {};
+        useFleetStore.setState({ ...getUpdate(data), ...syncState });
+      },
+      onError: (error) => {
+        onInterrupted();
+        onError(error);
+      },
+    };
+  }
+
+  function getSitesUpdate(changes) {
+    // The first snapshot lists every site, so it replaces the cached ones.
+    const index = hasServerSites ? useFleetStore.getState() : EMPTY_SITE_INDEX;
+    hasServerSites = true;
+    return applySiteChanges(index, prepareSiteChanges(changes));
+  }
+
+  const getGroupsUpdate = (groups) => ({
+    groups: sortBy(groups, [({ name }) => createSortKey(name)]),
+  });
+  const getAlarmsUpdate = (openAlarms) => ({ openAlarms });
+
+  const unsubscribes = [
+    watchQueryChanges(orgId, { collectionName: 'sites' }, createListener('sites', getSitesUpdate)),
+    watchQuery(orgId, { collectionName: 'groups' }, createListener('groups', getGroupsUpdate)),
+    watchQuery(orgId, OPEN_ALARMS_QUERY, createListener('openAlarms', getAlarmsUpdate)),
+  ];
+  return () => {
+    unsubscribes.forEach((unsubscribe) => unsubscribe());
+    markFleetInterrupted();
+  };
+}

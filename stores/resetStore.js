@@ -1,0 +1,3 @@
+export function resetStore(store) {
+  store.setState(store.getInitialState(), true);
+}

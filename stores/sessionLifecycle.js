@@ -1,0 +1,124 @@
+/** Connects the stores to sign-in, the network and the app's foreground state. */
+import { SECOND_MS } from '@mastwatch/functions/domain/time';
+import { focusManager } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
+import { disconnectFirestore, reconnectFirestore } from '../api/connection';
+import { watchAuthUser } from '../api/session';
+import { isUnexpectedError } from '../helpers/errorMessages';
+import { advanceClock, syncClock, useClockStore } from './clockStore';
+import { selectIsOffline, setServerState, useConnectionStore } from './connectionStore';
+import { watchMembership } from './membership';
+import { resetMemberStores } from './memberStores';
+import {
+  clearOfflineCache,
+  restoreOfflineCache,
+  saveOfflineCache,
+  startCacheSaving,
+} from './offlineCache';
+import { resetStore } from './resetStore';
+import { useSessionStore } from './sessionStore';
+
+const RECOVERY_INTERVAL_MS = 10 * SECOND_MS;
+
+/** After this long in the background, the system may have closed the connection unnoticed. */
+const RECONNECT_AFTER_BACKGROUND_MS = 20 * SECOND_MS;
+
+let reportError = noop;
+let stopMembership = noop;
+let backgroundStartMs = null;
+
+function handleError(error) {
+  if (isUnexpectedError(error)) reportError(error, { source: 'session' });
+}
+
+function clearMemberData(sessionChanges) {
+  useSessionStore.setState({ error: null, ...sessionChanges });
+  resetMemberStores();
+  clearOfflineCache().catch(handleError);
+}
+
+/** Opens the session's listeners again, keeping the data on screen. */
+export function restartListeners() {
+  stopMembership();
+  useSessionStore.setState({ error: null });
+  stopMembership = watchMembership(useSessionStore.getState().user.uid, clearMemberData);
+}
+
+function stopListeners() {
+  stopMembership();
+  stopMembership = noop;
+  setServerState('connecting');
+}
+
+function recoverSession() {
+  const { user, error } = useSessionStore.getState();
+  const connection = useConnectionStore.getState();
+  if (!user || !connection.hasNetwork) return;
+  if (error) restartListeners();
+  if (!useClockStore.getState().isSynced && !selectIsOffline(connection))
+    syncClock().catch(handleError);
+}
+
+function handleAuthUser(user) {
+  stopListeners();
+  if (!user || user.uid !== useSessionStore.getState().user?.uid) {
+    clearMemberData({ user, status: user ? 'loading' : 'signedOut', wasRemoved: false });
+  }
+  if (!user) return;
+  restartListeners();
+  recoverSession();
+}
+
+function handleNetworkChange(hasNetwork) {
+  if (hasNetwork === useConnectionStore.getState().hasNetwork) return;
+  useConnectionStore.setState({ hasNetwork });
+  (hasNetwork ? reconnectFirestore() : disconnectFirestore()).catch(handleError);
+  recoverSession();
+}
+
+function handleForegroundChange(isForeground) {
+  focusManager.setFocused(isForeground);
+  if (!isForeground) {
+    backgroundStartMs = Date.now();
+    saveOfflineCache().catch(handleError);
+    return;
+  }
+  const isConnectionSuspect =
+    backgroundStartMs !== null && Date.now() - backgroundStartMs > RECONNECT_AFTER_BACKGROUND_MS;
+  backgroundStartMs = null;
+  if (isConnectionSuspect && useConnectionStore.getState().hasNetwork)
+    reconnectFirestore().catch(handleError);
+  // The phone's clock may have been changed meanwhile.
+  useClockStore.setState({ isSynced: false });
+  recoverSession();
+}
+
+/** Runs the session until the returned function is called, which also empties the stores. */
+export function startSession(services) {
+  reportError = services.reportError;
+  let isStopped = false;
+  advanceClock();
+  const timers = [
+    setInterval(advanceClock, SECOND_MS),
+    setInterval(recoverSession, RECOVERY_INTERVAL_MS),
+  ];
+  const unsubscribes = [
+    services.network.subscribe(handleNetworkChange),
+    services.appState.subscribe(handleForegroundChange),
+  ];
+
+  async function openSession() {
+    await restoreOfflineCache().catch(handleError);
+    if (!isStopped) unsubscribes.push(watchAuthUser(handleAuthUser), startCacheSaving(handleError));
+  }
+
+  openSession();
+  return () => {
+    isStopped = true;
+    timers.forEach(clearInterval);
+    unsubscribes.forEach((unsubscribe) => unsubscribe());
+    stopListeners();
+    [useSessionStore, useConnectionStore, useClockStore].forEach(resetStore);
+    resetMemberStores();
+  };
+}

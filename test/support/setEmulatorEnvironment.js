@@ -1,3 +1,0 @@
-import { EMULATOR_ENVIRONMENT } from '../../dev/emulatorConfig.js';
-
-Object.assign(process.env, EMULATOR_ENVIRONMENT);
