@@ -53,16 +53,16 @@ function planRow(row, { site, serial, existing }) {
 }
 
 /**
- * Returns a plan for each of rows. sites must hold at least the sites that the rows name, and
- * assets all of their assets.
+ * Returns a function that plans one row, to be called for each row in order. sites must hold at
+ * least the sites that the rows name, and assets all of their assets.
  */
-export function planAssetImport(rows, { sites, assets }) {
+export function createAssetRowPlanner({ sites, assets }) {
   const sitesByCode = indexByText(sites, 'code');
   const assetsBySiteId = groupBy(assets, ({ siteId }) => siteId);
   const assetCounts = new Map();
   const firstRowIndexes = new Map();
 
-  return rows.map((row, rowIndex) => {
+  return (row, rowIndex) => {
     const { data: rowKey, error } = validateInput(rowKeySchema, row);
     if (error) return refuseRow('invalid_value', error);
     const { siteCode, serial } = rowKey;
@@ -88,5 +88,9 @@ export function planAssetImport(rows, { sites, assets }) {
     if (assetCount >= MAX_ASSETS_PER_SITE) return refuseFullSite(site);
     assetCounts.set(site.id, assetCount + 1);
     return plan;
-  });
+  };
+}
+
+export function planAssetImport(rows, records) {
+  return rows.map(createAssetRowPlanner(records));
 }

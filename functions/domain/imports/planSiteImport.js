@@ -48,10 +48,10 @@ function planRow(row, code, { sitesByCode, sitesByGatewayId, groupsByName }) {
 }
 
 /**
- * Returns a plan for each of rows. sites and groups must hold at least the stored records whose
- * code, gatewayId or name a row uses.
+ * Returns a function that plans one row, to be called for each row in order. sites and groups must
+ * hold at least the stored records whose code, gatewayId or name a row uses.
  */
-export function planSiteImport(rows, { sites, groups }) {
+export function createSiteRowPlanner({ sites, groups }) {
   const indexes = {
     sitesByCode: indexByText(sites, 'code'),
     sitesByGatewayId: indexByText(sites, 'gatewayId'),
@@ -59,7 +59,7 @@ export function planSiteImport(rows, { sites, groups }) {
   };
   const firstRowIndexes = new Map();
 
-  return rows.map((row, rowIndex) => {
+  return (row, rowIndex) => {
     const { data: rowKey, error } = validateInput(rowKeySchema, row);
     if (error) return refuseRow('invalid_value', error);
 
@@ -79,7 +79,11 @@ export function planSiteImport(rows, { sites, groups }) {
       indexes.sitesByGatewayId.set(getComparisonKey(plan.values.gatewayId), plan.values);
     }
     return plan;
-  });
+  };
+}
+
+export function planSiteImport(rows, records) {
+  return rows.map(createSiteRowPlanner(records));
 }
 
 /** Lists the groups that plans need and that do not exist, each in its first spelling. */
