@@ -1,13 +1,17 @@
 import moment from 'moment-timezone';
 import Papa from 'papaparse';
-import { FORMULA_PATTERN } from './formulaEscape';
+import { FORMULA_PATTERN, NON_NUMERIC_FORMULA_PATTERN } from './formulaEscape';
 
 /** Excel reads a file without this mark in the computer's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/** A spreadsheet whose list separator is not the comma splits unquoted text at these. */
-function hasOtherDelimiter(value) {
-  return typeof value === 'string' && /[;\t]/.test(value);
+/** A spreadsheet splits unquoted text at its own list separator, which may not be the file's. */
+function hasDelimiter(value) {
+  return typeof value === 'string' && /[,;\t]/.test(value);
+}
+
+function formatRows(rows, options) {
+  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { quotes: hasDelimiter, ...options })}\r\n`;
 }
 
 /**
@@ -17,11 +21,12 @@ function hasOtherDelimiter(value) {
 export function formatCsv(columns, records) {
   const headers = columns.map((column) => column.header);
   const rows = records.map((record) => columns.map((column) => column.getValue(record)));
-  const text = Papa.unparse([headers, ...rows], {
-    escapeFormulae: FORMULA_PATTERN,
-    quotes: hasOtherDelimiter,
-  });
-  return `${BYTE_ORDER_MARK}${text}\r\n`;
+  return formatRows([headers, ...rows], { escapeFormulae: FORMULA_PATTERN });
+}
+
+/** Returns the CSV text of rows that were read from a file, whose numbers are strings too. */
+export function formatSourceRows(rows, delimiter) {
+  return formatRows(rows, { escapeFormulae: NON_NUMERIC_FORMULA_PATTERN, delimiter });
 }
 
 /** Returns timeMs as ISO 8601 with the UTC offset of timeZone, or null when timeMs is missing. */

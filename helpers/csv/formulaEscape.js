@@ -4,6 +4,11 @@
  */
 export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 
+/** FORMULA_PATTERN, except for a negative number. */
+export const NON_NUMERIC_FORMULA_PATTERN = new RegExp(
+  `^(?!-\\d+([.,]\\d+)?$)${FORMULA_PATTERN.source}`,
+);
+
 /** Removes the apostrophe that formatCsv puts before text that matches FORMULA_PATTERN. */
 export function unescapeFormula(text) {
   return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;

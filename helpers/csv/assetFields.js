@@ -1,0 +1,113 @@
+import { ASSET_TYPES } from '@mastwatch/functions/domain/assetTypes';
+import {
+  NO_COMMANDS_TEXT,
+  parseCommands,
+  parseInstallDate,
+  parseNominalVoltage,
+  parsePointMap,
+  parseRatedUnit,
+  parseRatedValue,
+  parseTankLitres,
+  parseType,
+} from './assetCells';
+
+const TYPE_LABELS = Object.values(ASSET_TYPES).map(({ label }) => label);
+
+/** The fields of an asset import, in display order. convertRows.js describes their properties. */
+export const ASSET_IMPORT_FIELDS = [
+  {
+    key: 'siteCode',
+    label: 'Site code',
+    isRequired: true,
+    isSiteCode: true,
+    headerNames: ['site code', 'site id', 'site number', 'site no', 'site ref', 'code', 'site'],
+    headerPattern: /\b(site|station|tower) (id|code|ref|reference)\b/,
+  },
+  {
+    key: 'serial',
+    label: 'Serial',
+    isRequired: true,
+    isIdentifier: true,
+    headerNames: ['serial', 'serial number', 'serial no', 'asset serial', 's/n', 'asset id'],
+    headerPattern: /\bserial\b/,
+  },
+  {
+    key: 'type',
+    label: 'Type',
+    defaultText: 'Needed for new assets',
+    headerNames: ['asset type', 'equipment type', 'type', 'category', 'equipment'],
+    parse: parseType,
+    hint: `Use one of: ${TYPE_LABELS.join(', ')}.`,
+  },
+  {
+    key: 'name',
+    label: 'Name',
+    defaultText: 'New assets use their serial',
+    headerNames: ['asset name', 'equipment name', 'name', 'asset', 'description'],
+  },
+  { key: 'make', label: 'Make', headerNames: ['make', 'manufacturer', 'brand', 'oem', 'vendor'] },
+  { key: 'model', label: 'Model', headerNames: ['model'], headerPattern: /\bmodel\b/ },
+  {
+    key: 'installDate',
+    label: 'Install date',
+    headerNames: ['install date', 'installation date', 'date installed', 'installed'],
+    headerPattern: /^(?=.*\b(install|commission)).*\b(date|on)\b|^commissioned$/,
+    notation: 'dateOrder',
+    parse: parseInstallDate,
+    hint: 'Write a real date, like 2024-03-31 or 31 Mar 2024.',
+  },
+  {
+    key: 'ratedValue',
+    label: 'Rated capacity',
+    headerNames: ['rated capacity', 'rated value', 'rated power', 'rating', 'capacity'],
+    headerPattern: /^(?!.*\b(tank|fuel|unit)).*\b(capacity|rating|kva|kwh?|ah)\b/,
+    notation: 'decimalMark',
+    parse: parseRatedValue,
+    hint: 'Write a number, like 16 or 16.5.',
+  },
+  {
+    key: 'ratedUnit',
+    label: 'Unit',
+    headerNames: ['rated unit', 'capacity unit', 'rating unit', 'unit', 'units', 'uom'],
+    parse: parseRatedUnit,
+  },
+  {
+    key: 'tankLitres',
+    label: 'Tank size',
+    headerNames: [
+      'tank size',
+      'tank litres',
+      'tank capacity',
+      'fuel tank',
+      'fuel capacity',
+      'tank',
+    ],
+    headerPattern: /\btank (size|capacity|volume|lit|gal)/,
+    notation: 'decimalMark',
+    parse: parseTankLitres,
+    hint: 'Write it in litres, like 200.',
+  },
+  {
+    key: 'nominalVoltageV',
+    label: 'Nominal voltage',
+    headerNames: ['nominal voltage', 'nominal voltage v', 'system voltage', 'dc voltage'],
+    notation: 'decimalMark',
+    parse: parseNominalVoltage,
+    hint: 'Write 48 or 24.',
+  },
+  {
+    key: 'commands',
+    label: 'Commands',
+    defaultText: 'New assets allow none',
+    headerNames: ['commands', 'allowed commands', 'remote commands'],
+    parse: parseCommands,
+    hint: `List them like “Start, Stop, Auto”, or write “${NO_COMMANDS_TEXT}”.`,
+  },
+  {
+    key: 'pointMap',
+    label: 'Point map',
+    headerNames: ['point map', 'device point map'],
+    parse: parsePointMap,
+    hint: 'Set up one asset in the app, export the assets, and copy that cell.',
+  },
+];

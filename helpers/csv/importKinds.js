@@ -1,0 +1,23 @@
+import { createAssetRowPlanner } from '@mastwatch/functions/domain/imports/planAssetImport';
+import { createSiteRowPlanner } from '@mastwatch/functions/domain/imports/planSiteImport';
+import { ASSET_IMPORT_FIELDS } from './assetFields';
+import { SITE_IMPORT_FIELDS } from './siteFields';
+import { formatAssetsTemplate, formatSitesTemplate } from './templates';
+
+/** What differs between an import of sites and an import of assets. */
+export const IMPORT_KINDS = {
+  sites: {
+    noun: 'site',
+    callableName: 'importSites',
+    fields: SITE_IMPORT_FIELDS,
+    createRowPlanner: createSiteRowPlanner,
+    formatTemplate: formatSitesTemplate,
+  },
+  assets: {
+    noun: 'asset',
+    callableName: 'importAssets',
+    fields: ASSET_IMPORT_FIELDS,
+    createRowPlanner: createAssetRowPlanner,
+    formatTemplate: formatAssetsTemplate,
+  },
+};
