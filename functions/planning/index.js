@@ -1,0 +1,1 @@
+export { getPlanningReport } from './getPlanningReport.js';
