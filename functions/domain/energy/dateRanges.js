@@ -11,14 +11,23 @@ function isFirstOfMonth(date) {
   return date.endsWith('-01');
 }
 
-/** Returns the range of the same length just before; whole months are counted in months. */
-export function getPreviousRange({ startDate, endDate }) {
+/** Returns the length of a range: in months when it consists of whole months, otherwise in days. */
+function getLength({ startDate, endDate }) {
   const followingDate = addDays(endDate, 1);
-  const start = moment.utc(startDate);
-  if (isFirstOfMonth(startDate) && isFirstOfMonth(followingDate)) {
-    start.subtract(moment.utc(followingDate).diff(start, 'months'), 'months');
-  } else {
-    start.subtract(countDates(startDate, endDate), 'days');
-  }
-  return { startDate: start.format(DATE_FORMAT), endDate: addDays(startDate, -1) };
+  return isFirstOfMonth(startDate) && isFirstOfMonth(followingDate)
+    ? { months: moment.utc(followingDate).diff(moment.utc(startDate), 'months') }
+    : { days: countDates(startDate, endDate) };
+}
+
+export function getPreviousRange(range) {
+  return {
+    startDate: moment.utc(range.startDate).subtract(getLength(range)).format(DATE_FORMAT),
+    endDate: addDays(range.startDate, -1),
+  };
+}
+
+export function getNextRange(range) {
+  const startDate = addDays(range.endDate, 1);
+  const followingDate = moment.utc(startDate).add(getLength(range)).format(DATE_FORMAT);
+  return { startDate, endDate: addDays(followingDate, -1) };
 }

@@ -72,6 +72,15 @@ export function getTotals(rows) {
   };
 }
 
+/** Adds up results of getTotals. */
+export function sumTotals(totalsList) {
+  const rows = totalsList.map((totals) => [
+    0,
+    ...COLUMNS.map((column) => totals.generatedKwhBySource[column] ?? totals[column]),
+  ]);
+  return getTotals(rows);
+}
+
 /** Packs series as 64-bit floats, which Firestore handles as one value instead of hundreds. */
 export function packSeries(series) {
   const numbers = new Float64Array(series.length * ROW_LENGTH);

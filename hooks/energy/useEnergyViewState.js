@@ -1,0 +1,13 @@
+import { TODAY_PERIOD } from '../../helpers/energy/periods';
+import { ALL_SITES_SCOPE } from '../../helpers/energy/scopes';
+import { createMemberStore } from '../../stores/memberStores';
+
+/** The Energy tab's choices. Site detail shares the period, so a ranked site opens on it. */
+export const useEnergyViewState = createMemberStore((set) => ({
+  scope: ALL_SITES_SCOPE,
+  period: TODAY_PERIOD,
+  rankedField: 'fuelLitres',
+  setScope: (scope) => set({ scope }),
+  setPeriod: (period) => set({ period }),
+  setRankedField: (rankedField) => set({ rankedField }),
+}));

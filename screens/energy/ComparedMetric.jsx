@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/display/AppText';
+import { Icon } from '../../components/display/Icon';
+import { Metric } from '../../components/display/Metric';
+import { Row } from '../../components/layout/Stack';
+import { describeChange, hasFigures } from '../../helpers/energy/figures';
+
+const DIRECTIONS = {
+  up: { icon: 'arrow-up', label: 'Up' },
+  down: { icon: 'arrow-down', label: 'Down' },
+  level: { icon: 'equal', label: 'Changed' },
+};
+
+/** One field of report's totals, with its change on the previous period. */
+export function ComparedMetric({ report, field, formatValue, previousName, ...metricProps }) {
+  const value = report.totals[field];
+  const change = hasFigures(report) ? describeChange(value, report.previousTotals[field]) : null;
+  return (
+    <View style={styles.metric}>
+      <Metric {...metricProps} {...formatValue(value)} />
+      {change ? (
+        <Row
+          accessible
+          aria-label={`${DIRECTIONS[change.direction].label} ${change.text} on the ${previousName}`}
+          gap="xxs"
+        >
+          <Icon name={DIRECTIONS[change.direction].icon} size={14} color="textMuted" />
+          <AppText variant="caption" color="textMuted">
+            {change.text}
+          </AppText>
+        </Row>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  metric: { flexGrow: 1, alignSelf: 'flex-start' },
+});

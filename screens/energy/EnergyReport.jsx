@@ -1,0 +1,50 @@
+import { MINUTE_MS } from '@mastwatch/functions/domain/time';
+import { AppText } from '../../components/display/AppText';
+import { QueryState } from '../../components/states/QueryState';
+import { hasFigures } from '../../helpers/energy/figures';
+import { getPreviousPeriodName } from '../../helpers/energy/periods';
+import { formatRecentTime } from '../../helpers/formatTimes';
+import { useEnergyReport } from '../../hooks/energy/useEnergyReport';
+import { useClock } from '../../hooks/useClock';
+import { FuelAndSolarCard } from './FuelAndSolarCard';
+import { GenerationCard } from './GenerationCard';
+import { SiteRankings } from './SiteRankings';
+
+const SKELETON_HEIGHTS = [480, 96];
+
+function FiguresTime({ computedAt }) {
+  const clock = useClock(MINUTE_MS);
+  return (
+    <AppText variant="caption" color="textMuted" align="center">
+      {`Figures as of ${formatRecentTime(computedAt, clock)}`}
+    </AppText>
+  );
+}
+
+/** The figures of selection, from useEnergySelection. children go above the site rankings. */
+export function EnergyReport({ selection, children }) {
+  const query = useEnergyReport(selection);
+  const { scope, range, unit } = selection;
+  const previousName = getPreviousPeriodName(unit);
+  const hasRankings = scope.type !== 'site' && query.hasData && hasFigures(query.data);
+
+  return (
+    <>
+      <QueryState query={query} skeletonHeights={SKELETON_HEIGHTS}>
+        {(report) => (
+          <>
+            <GenerationCard
+              key={range.startDate + range.endDate}
+              report={report}
+              previousName={previousName}
+            />
+            <FuelAndSolarCard report={report} previousName={previousName} />
+            <FiguresTime computedAt={report.computedAt} />
+          </>
+        )}
+      </QueryState>
+      {children}
+      {hasRankings ? <SiteRankings selection={selection} /> : null}
+    </>
+  );
+}
