@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { ANY_VALUE, filterAlarms, sortAlarmsByUrgency } from '../../helpers/alarms/selectAlarms';
+import { useOpenAlarms, useSitesById } from '../useFleet';
+import { usePagedQuery } from '../useLiveData';
+
+const PAGE_SIZE = 25;
+const GROUP_PAGE_SIZE = 200;
+
+/** Returns the open alarms that match filters, most urgent first. */
+export function useMatchingOpenAlarms(filters) {
+  const openAlarms = useOpenAlarms();
+  const sitesById = useSitesById();
+  const sortedAlarms = useMemo(() => sortAlarmsByUrgency(openAlarms), [openAlarms]);
+  return useMemo(
+    () => filterAlarms(sortedAlarms, filters, sitesById),
+    [sortedAlarms, filters, sitesById],
+  );
+}
+
+/**
+ * Returns {query, alarms}: a paged query of cleared alarms, latest first, and those that match
+ * filters. Sites move between groups, so the phone applies that filter, over larger pages.
+ */
+export function useClearedAlarms(filters) {
+  const sitesById = useSitesById();
+  const serverFilters = ['severity', 'type']
+    .filter((name) => filters[name] !== ANY_VALUE)
+    .map((name) => [name, '==', filters[name]]);
+  const query = usePagedQuery(
+    {
+      collectionName: 'alarms',
+      filters: [...serverFilters, ['clearedAt', '>', 0]],
+      order: ['clearedAt', 'desc'],
+    },
+    filters.groupId === ANY_VALUE ? PAGE_SIZE : GROUP_PAGE_SIZE,
+  );
+  const alarms = useMemo(
+    () => filterAlarms(query.data ?? [], filters, sitesById),
+    [query.data, filters, sitesById],
+  );
+  return { query, alarms };
+}

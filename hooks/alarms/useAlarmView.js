@@ -1,0 +1,16 @@
+import { NO_ALARM_FILTERS } from '../../helpers/alarms/selectAlarms';
+import { useAlarmViewStore } from '../../stores/alarmViewStore';
+import { resetStore } from '../../stores/resetStore';
+
+const ACTIONS = {
+  setTab: (tab) => useAlarmViewStore.setState({ tab }),
+  setFilter: (name, value) =>
+    useAlarmViewStore.setState(({ filters }) => ({ filters: { ...filters, [name]: value } })),
+  clearFilters: () => useAlarmViewStore.setState({ filters: NO_ALARM_FILTERS }),
+  resetView: () => resetStore(useAlarmViewStore),
+};
+
+/** Returns the Alarms screen's {tab, filters} and the functions that change them. */
+export function useAlarmView() {
+  return { ...useAlarmViewStore(), ...ACTIONS };
+}

@@ -1,0 +1,106 @@
+import { ALARM_TYPES, SEVERITY_LABELS } from '@mastwatch/functions/domain/alarms/alarmTypes';
+import { MINUTE_MS } from '@mastwatch/functions/domain/time';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Touchable } from '../../components/controls/Touchable';
+import { AppText } from '../../components/display/AppText';
+import { Icon } from '../../components/display/Icon';
+import { Column, Row } from '../../components/layout/Stack';
+import {
+  describeClearance,
+  formatAlarmValue,
+  getAlarmSiteName,
+  getAlarmSource,
+} from '../../helpers/alarms/describeAlarm';
+import { isAcknowledged } from '../../helpers/alarms/selectAlarms';
+import { formatShortDuration } from '../../helpers/formatTimes';
+import { joinDetails } from '../../helpers/text';
+import { useCurrentLevel } from '../../hooks/alarms/useCurrentLevel';
+import { useDataClock } from '../../hooks/useClock';
+import { useSite } from '../../hooks/useFleet';
+import { SPACE } from '../../theme/tokens';
+import { AlarmIcon } from './AlarmIcon';
+import { AlarmSheet } from './AlarmSheet';
+
+function StatusLine({ icon, text }) {
+  return (
+    <Row gap="xs">
+      <Icon name={icon} color="online" size={15} />
+      <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.fill}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+function AlarmSummary({ alarm }) {
+  const site = useSite(alarm.siteId);
+  const clock = useDataClock();
+  const reading = useCurrentLevel(alarm);
+  const ageMs = clock.nowMs - alarm.raisedAt;
+  const ageText = ageMs < MINUTE_MS ? 'just now' : formatShortDuration(ageMs);
+
+  return (
+    <Column gap="xxs" isFlexible>
+      <Row gap="sm" align="baseline">
+        <AppText variant="bodyStrong" style={styles.fill}>
+          {joinDetails(ALARM_TYPES[alarm.type].label, formatAlarmValue(alarm, reading?.value))}
+        </AppText>
+        <AppText
+          variant="captionStrong"
+          color={alarm.isOpen ? alarm.severity : 'textMuted'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {SEVERITY_LABELS[alarm.severity]}
+        </AppText>
+      </Row>
+      <Row gap="sm" align="baseline">
+        <AppText variant="caption" color="textMuted" style={styles.fill}>
+          {joinDetails(getAlarmSiteName(alarm, site), getAlarmSource(alarm))}
+        </AppText>
+        {alarm.isOpen ? (
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+            {ageText}
+          </AppText>
+        ) : null}
+      </Row>
+      {alarm.isOpen ? null : (
+        <StatusLine icon="check-circle-outline" text={describeClearance(alarm, clock)} />
+      )}
+      {isAcknowledged(alarm) ? (
+        <StatusLine icon="account-check-outline" text={`Acknowledged by ${alarm.ackByName}`} />
+      ) : null}
+    </Column>
+  );
+}
+
+/** A row of a ListSection or a VirtualList. Without onPress it opens the alarm's sheet itself. */
+export function AlarmRow({ alarm, leading, onPress, ...touchableProps }) {
+  const [openedAlarm, setOpenedAlarm] = useState(null);
+  return (
+    <>
+      <Touchable
+        {...touchableProps}
+        onPress={onPress ?? (() => setOpenedAlarm(alarm))}
+        style={styles.row}
+      >
+        {leading ?? <AlarmIcon alarm={alarm} />}
+        <AlarmSummary alarm={alarm} />
+      </Touchable>
+      {openedAlarm ? (
+        <AlarmSheet initialAlarm={openedAlarm} onClose={() => setOpenedAlarm(null)} />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,135 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { Chip, ChipBar } from '../../components/controls/Chip';
+import { RoundButton } from '../../components/controls/RoundButton';
+import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { TextButton } from '../../components/controls/TextButton';
+import { Screen } from '../../components/layout/Screen';
+import { ANY_VALUE, isAcknowledged } from '../../helpers/alarms/selectAlarms';
+import { formatNumber } from '../../helpers/formatNumbers';
+import { useActiveAlarmFilters } from '../../hooks/alarms/useAlarmFilterOptions';
+import { useMatchingOpenAlarms } from '../../hooks/alarms/useAlarmLists';
+import { useAlarmSelection } from '../../hooks/alarms/useAlarmSelection';
+import { useAlarmView } from '../../hooks/alarms/useAlarmView';
+import { useIsOffline } from '../../hooks/useConnection';
+import { AlarmFilterSheet } from './AlarmFilterSheet';
+import { AlarmSheet } from './AlarmSheet';
+import { ClearedAlarmList } from './ClearedAlarmList';
+import { LinkedAlarmSheet } from './LinkedAlarmSheet';
+import { OpenAlarmList } from './OpenAlarmList';
+import { SelectionFooter } from './SelectionFooter';
+
+function describeAcknowledgements(openAlarms) {
+  if (openAlarms.length === 0) return null;
+  const count = openAlarms.filter((alarm) => !isAcknowledged(alarm)).length;
+  return count > 0 ? `${formatNumber(count)} not acknowledged` : 'All acknowledged';
+}
+
+function AlarmToolbar({ openCount, onChangeTab }) {
+  const { tab, setFilter } = useAlarmView();
+  const activeFilters = useActiveAlarmFilters();
+  const tabs = [
+    { value: 'open', label: openCount > 0 ? `Open ${formatNumber(openCount)}` : 'Open' },
+    { value: 'cleared', label: 'Cleared' },
+  ];
+  return (
+    <>
+      <SegmentedControl options={tabs} value={tab} onChange={onChangeTab} />
+      {activeFilters.length > 0 ? (
+        <ChipBar>
+          {activeFilters.map(({ name, label }) => (
+            <Chip
+              key={name}
+              icon="close"
+              label={label}
+              aria-label={`Remove filter: ${label}`}
+              fill="surfaceRaised"
+              onPress={() => setFilter(name, ANY_VALUE)}
+            />
+          ))}
+        </ChipBar>
+      ) : null}
+    </>
+  );
+}
+
+/** Returns the Screen props that apply while alarms are being selected. */
+function getSelectionProps(selection) {
+  const { selectedAlarms, selectableCount, selectAll, selectNone, endSelection } = selection;
+  return {
+    kind: 'close',
+    onBack: endSelection,
+    title: `${formatNumber(selectedAlarms.length)} selected`,
+    actions:
+      selectedAlarms.length < selectableCount ? (
+        <TextButton label="Select all" onPress={selectAll} />
+      ) : (
+        <TextButton label="Select none" onPress={selectNone} />
+      ),
+    footer: <SelectionFooter selection={selection} />,
+  };
+}
+
+export function AlarmsScreen({ navigation, route }) {
+  const { tab, filters, setTab, resetView } = useAlarmView();
+  const openAlarms = useMatchingOpenAlarms(filters);
+  const selection = useAlarmSelection(openAlarms);
+  const isOffline = useIsOffline();
+  const [openedAlarm, setOpenedAlarm] = useState(null);
+  const [isFiltering, setIsFiltering] = useState(false);
+  const linkedAlarmId = route.params?.alarmId;
+
+  // A filter left from an earlier visit could hide a new alarm.
+  useEffect(() => resetView, [resetView]);
+  usePreventRemove(selection.isActive, selection.endSelection);
+
+  function changeTab(nextTab) {
+    selection.endSelection();
+    setTab(nextTab);
+  }
+
+  const actions = (
+    <>
+      {tab === 'open' && selection.selectableCount > 0 ? (
+        <RoundButton
+          icon="checkbox-multiple-marked-outline"
+          label="Select alarms"
+          isDisabled={isOffline}
+          onPress={selection.selectNone}
+        />
+      ) : null}
+      <RoundButton
+        icon="filter-variant"
+        label="Filter alarms"
+        onPress={() => setIsFiltering(true)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title="Alarms"
+      subtitle={describeAcknowledgements(openAlarms)}
+      actions={actions}
+      toolbar={<AlarmToolbar openCount={openAlarms.length} onChangeTab={changeTab} />}
+      isScrollable={false}
+      {...(selection.isActive && getSelectionProps(selection))}
+    >
+      {tab === 'open' ? (
+        <OpenAlarmList alarms={openAlarms} selection={selection} onOpenAlarm={setOpenedAlarm} />
+      ) : (
+        <ClearedAlarmList filters={filters} onOpenAlarm={setOpenedAlarm} />
+      )}
+      {isFiltering ? <AlarmFilterSheet onClose={() => setIsFiltering(false)} /> : null}
+      {openedAlarm ? (
+        <AlarmSheet initialAlarm={openedAlarm} onClose={() => setOpenedAlarm(null)} />
+      ) : null}
+      {linkedAlarmId ? (
+        <LinkedAlarmSheet
+          alarmId={linkedAlarmId}
+          onClose={() => navigation.setParams({ alarmId: undefined })}
+        />
+      ) : null}
+    </Screen>
+  );
+}

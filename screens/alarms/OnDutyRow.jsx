@@ -1,0 +1,22 @@
+import { SwitchRow } from '../../components/controls/ChoiceRows';
+import { useDuty } from '../../hooks/alarms/useDuty';
+
+/** The "On duty" switch, as a row of a ListSection. */
+export function OnDutyRow() {
+  const { isOnDuty, setIsOnDuty, dutyAlert } = useDuty();
+  const hint = isOnDuty
+    ? 'Keep Mastwatch open: it can’t sound from the background'
+    : 'Stay awake and sound for critical alarms or a lost connection';
+  return (
+    <SwitchRow
+      aria-label="On duty"
+      accessibilityHint={hint}
+      icon={isOnDuty ? 'bell-ring' : 'bell-ring-outline'}
+      iconColor={dutyAlert ? 'critical' : 'accentText'}
+      title="On duty"
+      subtitle={dutyAlert?.message ?? hint}
+      isOn={isOnDuty}
+      onChange={setIsOnDuty}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+import { NO_ALARM_FILTERS } from '../helpers/alarms/selectAlarms';
+import { createMemberStore } from './memberStores';
+
+/** What the Alarms screen lists. tab is open or cleared. */
+export const useAlarmViewStore = createMemberStore(() => ({
+  tab: 'open',
+  filters: NO_ALARM_FILTERS,
+}));
