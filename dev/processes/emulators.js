@@ -9,6 +9,9 @@ const EMULATOR_NAMES = Object.keys(EMULATOR_PORTS);
 const READY_TEXT = 'All emulators ready';
 const DISCOVERY_TIMEOUT_SECONDS = 120;
 
+/** firebase-functions logs this for every call. */
+const CALLABLE_DEBUG_TEXT = 'Callable request verification passed';
+
 /** The CLI takes the emulators' hosts only from a config file in the project's root. */
 async function writeLanConfig() {
   const config = JSON.parse(await readFile(CONFIG_PATH, 'utf8'));
@@ -34,6 +37,7 @@ export async function startEmulators({ isLan = false } = {}) {
 
   await new Promise((resolve) => {
     const handleLine = (line) => {
+      if (line.includes(CALLABLE_DEBUG_TEXT)) return;
       if (isReady) console.log(`[emulators] ${line}`);
       else startupLines.push(line);
       if (line.includes(READY_TEXT)) resolve();

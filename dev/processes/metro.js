@@ -1,6 +1,6 @@
 import waitOn from 'wait-on';
 import { LOOPBACK_HOST, METRO_PORT } from '../emulatorConfig.js';
-import { startService } from './supervisor.js';
+import { CommandError, startService } from './supervisor.js';
 
 export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${METRO_PORT}`;
 
@@ -26,4 +26,17 @@ export async function startMetro({ isLan = false, onLine } = {}) {
     onLine,
   });
   await waitOn({ resources: [`tcp:${LOOPBACK_HOST}:${METRO_PORT}`] });
+}
+
+/** Starts Metro without output and builds the preview, so that no browser test waits for that. */
+export async function startPreview() {
+  console.log('Building the browser preview…');
+  const outputLines = [];
+  await startMetro({ onLine: (line) => outputLines.push(line) });
+  const html = await (await fetch(PREVIEW_URL)).text();
+  const [, bundlePath] = /<script src="([^"]+)"/.exec(html);
+  const response = await fetch(new URL(bundlePath, PREVIEW_URL));
+  await response.arrayBuffer();
+  if (!response.ok)
+    throw new CommandError(`${outputLines.join('\n')}\n\nThe preview failed to build.`);
 }

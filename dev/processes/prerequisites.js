@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import { LOOPBACK_HOST } from '../emulatorConfig.js';
+import { EMULATOR_PORTS, LOOPBACK_HOST } from '../emulatorConfig.js';
 import { findChromium, findProgram } from './findProgram.js';
 import { CommandError } from './supervisor.js';
 
@@ -47,4 +47,11 @@ export async function checkPrerequisites({ programs, ports }) {
     }
   }
   if (messages.length > 0) throw new CommandError(messages.join('\n'));
+}
+
+export async function checkBackendRunning() {
+  if (await isPortInUse(EMULATOR_PORTS.functions)) return;
+  throw new CommandError(
+    'The emulators are not running. Start npm run dev or npm run dev:backend first.',
+  );
 }

@@ -1,5 +1,5 @@
 /**
- * The sample sites that are in trouble, by name. Hours count back from the time of seeding.
+ * The sample sites that are or were in trouble, by name. Hours count back from the time of seeding.
  *
  * - incidents: [{type, startHoursAgo, durationHours?}]; one without a duration does not end.
  * - fuelPct: the level at the time of seeding, after five weeks without a delivery.
@@ -45,9 +45,26 @@ export const SCENARIOS = {
     incidents: [{ type: 'door_open', startHoursAgo: 0.75 }],
   },
   'Cherangani Peak': { silentHours: 29 },
-  'Ngong Hills': { fuelPct: 8 },
-  'Eldama Ravine': { fuelPct: 15 },
-  'Ol Kalou': { fuelPct: 17, healthPct: 68 },
+  'Ngong Hills': {
+    incidents: [{ type: 'mains_failure', startHoursAgo: 46, durationHours: 40 }],
+    fuelPct: 8,
+  },
+  'Eldama Ravine': {
+    incidents: [{ type: 'mains_failure', startHoursAgo: 60, durationHours: 30 }],
+    fuelPct: 15,
+  },
+  'Ol Kalou': {
+    incidents: [{ type: 'mains_failure', startHoursAgo: 31, durationHours: 20 }],
+    fuelPct: 17,
+    healthPct: 68,
+  },
+  'Naivasha Town': {
+    incidents: [
+      { type: 'air_con_fault', startHoursAgo: 52, durationHours: 5 },
+      { type: 'door_open', startHoursAgo: 48.5, durationHours: 2 },
+    ],
+  },
+  'Narok Town': { incidents: [{ type: 'generator_fault', startHoursAgo: 15, durationHours: 6 }] },
   'Nandi Hills': { healthPct: 58 },
   'Solai Dam': { healthPct: 64 },
 };
