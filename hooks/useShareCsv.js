@@ -10,7 +10,7 @@ import { useOrganisation } from './useSession';
  * Returns an action that offers a CSV file in the share sheet. createFile receives the action's
  * arguments and resolves to {name, text}, or to null when there is nothing to share.
  */
-export function useShareCsv(createFile, { onSuccess } = {}) {
+export function useShareCsv(createFile, { onShared } = {}) {
   const { files } = useServices();
   const { timeZone } = useOrganisation();
 
@@ -19,7 +19,8 @@ export function useShareCsv(createFile, { onSuccess } = {}) {
     if (!file) return;
     const fileName = `mastwatch-${file.name}-${getLocalDate(getServerNowMs(), timeZone)}.csv`;
     await files.shareCsv({ fileName, text: file.text });
+    onShared?.();
   }
 
-  return useAction(shareFile, { onSuccess, onError: (error) => showToast(getErrorMessage(error)) });
+  return useAction(shareFile, { onError: (error) => showToast(getErrorMessage(error)) });
 }

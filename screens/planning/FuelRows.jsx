@@ -1,0 +1,62 @@
+import { ALARM_TYPES } from '@mastwatch/functions/domain/alarms/alarmTypes';
+import { Quantity } from '../../components/display/Metric';
+import { ListRow } from '../../components/layout/ListRow';
+import { formatCount, formatNumber } from '../../helpers/formatNumbers';
+import {
+  DUE_SOON_DAY_COUNT,
+  formatDayCount,
+  isFuelLow,
+  isRefuellingDue,
+  URGENT_DAY_COUNT,
+} from '../../helpers/planning/planRows';
+import { joinDetails } from '../../helpers/text';
+import { useOrganisation } from '../../hooks/useSession';
+import { PlanRow } from './PlanRow';
+
+function getUrgencyColor(row, organisation) {
+  if (isRefuellingDue(row, URGENT_DAY_COUNT, organisation)) return 'critical';
+  return isRefuellingDue(row, DUE_SOON_DAY_COUNT, organisation) ? 'major' : undefined;
+}
+
+function explainMissingEstimate({ fuelPct, litresLeft, daysUntilRefuelling }) {
+  if (fuelPct === null) return 'No fuel reading';
+  if (litresLeft === null) return 'No tank size';
+  return daysUntilRefuelling === null ? 'No recent use' : null;
+}
+
+export function GeneratorRow({ row }) {
+  const organisation = useOrganisation();
+  const urgencyColor = getUrgencyColor(row, organisation);
+  return (
+    <PlanRow
+      row={row}
+      percent={row.fuelPct}
+      color={urgencyColor ?? 'generator'}
+      note={joinDetails(
+        isFuelLow(row, organisation) && ALARM_TYPES.low_fuel.label,
+        explainMissingEstimate(row),
+      )}
+      quantity={{ ...formatDayCount(row.daysUntilRefuelling), color: urgencyColor }}
+      caption={row.litresToFill === null ? '' : `Fill ${formatNumber(row.litresToFill)} L`}
+    />
+  );
+}
+
+export function FuelGroupRow({ summary, onPress }) {
+  const organisation = useOrganisation();
+  const urgentCount = summary.rows.filter((row) =>
+    isRefuellingDue(row, URGENT_DAY_COUNT, organisation),
+  ).length;
+  return (
+    <ListRow
+      hasChevron
+      title={summary.groupName}
+      subtitle={joinDetails(
+        formatCount(summary.rows.length, 'generator'),
+        urgentCount > 0 && `${formatNumber(urgentCount)} urgent`,
+      )}
+      trailing={<Quantity value={formatNumber(summary.litresToFill)} unit="L" />}
+      onPress={onPress}
+    />
+  );
+}

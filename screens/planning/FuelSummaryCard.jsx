@@ -1,0 +1,39 @@
+import { AppText } from '../../components/display/AppText';
+import { Metric, MetricRow } from '../../components/display/Metric';
+import { Card } from '../../components/layout/Card';
+import { formatNumber } from '../../helpers/formatNumbers';
+import {
+  isRefuellingDue,
+  sumLitresToFill,
+  URGENT_DAY_COUNT,
+} from '../../helpers/planning/planRows';
+import { useOrganisation } from '../../hooks/useSession';
+
+export function FuelSummaryCard({ rows }) {
+  const organisation = useOrganisation();
+  const urgentCount = rows.filter((row) =>
+    isRefuellingDue(row, URGENT_DAY_COUNT, organisation),
+  ).length;
+  return (
+    <Card gap="sm">
+      <MetricRow>
+        <Metric
+          variant="value"
+          label="To fill"
+          value={formatNumber(sumLitresToFill(rows))}
+          unit="L"
+        />
+        <Metric variant="value" label="Generators" value={formatNumber(rows.length)} />
+        <Metric
+          variant="value"
+          label="Urgent"
+          value={formatNumber(urgentCount)}
+          color={urgentCount > 0 ? 'critical' : 'text'}
+        />
+      </MetricRow>
+      <AppText variant="caption" color="textMuted">
+        {`Days run until the tank is empty, at the last 7 days’ use. Urgent is within ${URGENT_DAY_COUNT} days, or under ${organisation.lowFuelPct}%.`}
+      </AppText>
+    </Card>
+  );
+}
