@@ -1,24 +1,44 @@
 /**
  * Loads and stores a site's monitoring state. A siteState is {orgId, siteId, gateway, organisation,
- * state}. Writing one keeps the readings, alarm and site documents consistent with each other.
+ * state, lastUpdateTime}. Writing one keeps the readings, alarm and site documents consistent.
  */
 import { isEqual, omit } from 'es-toolkit';
 import { writeAlarmChanges } from '../alarms/alarmDocuments.js';
-import { getDocumentRef, getGatewayRef, getOrganisationRef } from '../common/database.js';
-import { decodeSnapshot, encodeDocument, readDocument } from '../common/documents.js';
+import { database, getDocumentRef, getGatewayRef, getOrganisationRef } from '../common/database.js';
+import { decodeSnapshot, encodeDocument } from '../common/documents.js';
 import { clearAlarms } from '../domain/alarms/alarmState.js';
 import { removeAsset } from '../domain/telemetry/monitoringState.js';
 import { getSiteSummary } from '../domain/telemetry/siteSummary.js';
 import { decodeReadings, encodeReadings } from './readingsDocument.js';
 
+function listSiteRefs({ orgId, siteId }) {
+  return [getGatewayRef(siteId), getDocumentRef(orgId, 'readings', siteId)];
+}
+
+function createSiteState({ orgId, siteId }, [gatewaySnapshot, readingsSnapshot, orgSnapshot]) {
+  return {
+    orgId,
+    siteId,
+    gateway: decodeSnapshot(gatewaySnapshot),
+    organisation: decodeSnapshot(orgSnapshot),
+    state: decodeReadings(decodeSnapshot(readingsSnapshot)),
+    lastUpdateTime: readingsSnapshot.updateTime,
+  };
+}
+
 /** The organisation is read outside transaction, so that its sites never contend for it. */
-export async function readSiteState(transaction, { orgId, siteId }) {
-  const [snapshots, organisation] = await Promise.all([
-    transaction.getAll(getGatewayRef(siteId), getDocumentRef(orgId, 'readings', siteId)),
-    readDocument(getOrganisationRef(orgId)),
+export async function readSiteState(transaction, site) {
+  const [siteSnapshots, orgSnapshot] = await Promise.all([
+    transaction.getAll(...listSiteRefs(site)),
+    getOrganisationRef(site.orgId).get(),
   ]);
-  const [gateway, readings] = snapshots.map(decodeSnapshot);
-  return { orgId, siteId, gateway, organisation, state: decodeReadings(readings) };
+  return createSiteState(site, [...siteSnapshots, orgSnapshot]);
+}
+
+/** Reads a siteState with one request and no locks. */
+export async function readUnlockedSiteState(site) {
+  const snapshots = await database.getAll(...listSiteRefs(site), getOrganisationRef(site.orgId));
+  return createSiteState(site, snapshots);
 }
 
 /** Whether the site has reported, and neither it nor its organisation has been deleted since. */
@@ -36,12 +56,17 @@ export function getSiteContext({ gateway, organisation }, nowMs) {
   };
 }
 
-/** Stores state, the successor of siteState.state. The site is written only if its summary changes. */
+/**
+ * Stores state, the successor of siteState.state. The site is written only if its summary changes.
+ * The commit of writer fails if the readings document has changed since siteState was read.
+ */
 export function writeSiteState(writer, siteState, { state, nowMs }) {
-  const { orgId, siteId, gateway } = siteState;
+  const { orgId, siteId, gateway, lastUpdateTime } = siteState;
   const summary = getSiteSummary(state, getSiteContext(siteState, nowMs));
+  const readingsRef = getDocumentRef(orgId, 'readings', siteId);
   const readings = encodeReadings({ ...state, summary }, siteState);
-  writer.set(getDocumentRef(orgId, 'readings', siteId), readings);
+  if (lastUpdateTime) writer.update(readingsRef, readings, { lastUpdateTime });
+  else writer.create(readingsRef, readings);
   writeAlarmChanges(writer, gateway, siteState.state.alarms, state.alarms);
   if (!isEqual(summary, siteState.state.summary)) {
     writer.update(getDocumentRef(orgId, 'sites', siteId), encodeDocument(summary));

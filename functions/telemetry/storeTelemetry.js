@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { database, getGatewayRef } from '../common/database.js';
 import { readDocument } from '../common/documents.js';
 import {
@@ -11,9 +12,17 @@ import { countRequest, MAX_REQUESTS_PER_MINUTE } from '../domain/telemetry/rateL
 import { getComparisonKey } from '../domain/text.js';
 import { writeEnergy } from '../energy/writeEnergy.js';
 import { parseMessages } from './parseMessages.js';
-import { getSiteContext, readSiteState, writeSiteState } from './siteState.js';
+import {
+  getSiteContext,
+  isSiteMonitored,
+  readSiteState,
+  readUnlockedSiteState,
+  writeSiteState,
+} from './siteState.js';
 import { readChangedTrends, writeTrend } from './trendDocuments.js';
 import { readUnmatchedCounter, writeUnmatchedCounter } from './unmatchedMessages.js';
+
+const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND, GrpcStatus.ABORTED];
 
 /** A site never changes organisation. Knowing it lets a request load in one round trip. */
 const orgIdsBySiteId = new Map();
@@ -39,59 +48,88 @@ function enforceRateLimit(record, nowMs) {
   );
 }
 
+/** Lists the messages whose gatewayId does not belong to gateway. */
+function listForeignMessages(gateway, messages) {
+  if (gateway.isSiteDeleted) return messages;
+  const expectedKey = getComparisonKey(gateway.gatewayId);
+  return messages.filter(({ gatewayId }) => getComparisonKey(gatewayId) !== expectedKey);
+}
+
 async function countForeignMessages(transaction, gateway, { foreignMessages, nowMs }) {
   const counter = enforceRateLimit(await readUnmatchedCounter(transaction, gateway), nowMs);
   const messages = foreignMessages.map(({ gatewayId }) => ({ gatewayId, assetSerials: [null] }));
   writeUnmatchedCounter(transaction, gateway, { counter, messages, nowMs });
 }
 
-async function storeMessages(transaction, siteState, { messages, nowMs }) {
+/** Adds every change that messages make to writer, and returns the response. */
+async function writeMessages({ reader, writer }, siteState, { messages, nowMs }) {
   const { orgId, siteId, gateway, organisation } = siteState;
   const hash = createHash('sha256').update(JSON.stringify(messages)).digest('base64');
+  const storedState = enforceRateLimit(siteState.state, nowMs);
   const { state, response, trendSamples, energyAmounts, fuelEvents, unmatchedMessages } =
-    applyRequest(
-      enforceRateLimit(siteState.state, nowMs),
-      { messages, hash },
-      getSiteContext(siteState, nowMs),
-    );
+    applyRequest(storedState, { messages, hash }, getSiteContext(siteState, nowMs));
 
-  const trends = await readChangedTrends(transaction, gateway, trendSamples);
+  const trends = await readChangedTrends(reader, gateway, trendSamples);
   if (unmatchedMessages.length > 0) {
-    const counter = await readUnmatchedCounter(transaction, gateway);
-    writeUnmatchedCounter(transaction, gateway, { counter, messages: unmatchedMessages, nowMs });
+    const counter = await readUnmatchedCounter(reader, gateway);
+    writeUnmatchedCounter(writer, gateway, { counter, messages: unmatchedMessages, nowMs });
   }
-  for (const trend of trends) writeTrend(transaction, trend);
+  for (const trend of trends) writeTrend(writer, trend);
   const { timeZone } = organisation;
-  writeEnergy(transaction, { orgId, siteId, timeZone, energyAmounts, fuelEvents });
-  writeSiteState(transaction, siteState, { state, nowMs });
+  writeEnergy(writer, { orgId, siteId, timeZone, energyAmounts, fuelEvents });
+  writeSiteState(writer, siteState, { state, nowMs });
+  return response;
+}
+
+/** Commits on condition that siteState is still current. Returns null when it is not. */
+async function storeOptimistically(siteState, request) {
+  const batch = database.batch();
+  const response = await writeMessages({ reader: database, writer: batch }, siteState, request);
+  try {
+    await batch.commit();
+    return response;
+  } catch (error) {
+    if (CONFLICT_CODES.includes(error.code)) return null;
+    throw error;
+  }
+}
+
+/** The 404 is thrown after the commit, because throwing inside would discard its count. */
+async function storeWithLocks(site, request) {
+  const { credential, messages, nowMs } = request;
+  const { response, error } = await database.runTransaction(async (transaction) => {
+    const siteState = await readSiteState(transaction, site);
+    verifyCredential(siteState.gateway, credential);
+
+    const foreignMessages = listForeignMessages(siteState.gateway, messages);
+    if (foreignMessages.length > 0) {
+      await countForeignMessages(transaction, siteState.gateway, { foreignMessages, nowMs });
+      return { error: createUnknownGatewayError(foreignMessages[0].gatewayId) };
+    }
+    const access = { reader: transaction, writer: transaction };
+    return { response: await writeMessages(access, siteState, request) };
+  });
+  if (error) throw error;
   return response;
 }
 
 /**
- * Stores body, received at nowMs from the holder of credential, in one transaction.
+ * Stores body, received at nowMs from the holder of credential, in one atomic commit.
  * Returns {acceptedCount, rejectedPoints} or throws a GatewayError.
+ *
+ * A routine request takes no locks: whatever changes a site's state also writes its readings
+ * document, so that document's version guards the commit. A site's first request and a foreign
+ * gatewayId have no such guard, so they take locks, as does a request that met a conflict.
  */
 export async function storeTelemetry({ credential, body, nowMs }) {
-  const orgId = await readOrgId(credential);
+  const site = { orgId: await readOrgId(credential), siteId: credential.siteId };
+  const siteState = await readUnlockedSiteState(site);
+  verifyCredential(siteState.gateway, credential);
+
   const messages = parseMessages(body);
-
-  // The 404 is thrown after the commit, because throwing inside would discard its count.
-  const { response, error } = await database.runTransaction(async (transaction) => {
-    const siteState = await readSiteState(transaction, { orgId, siteId: credential.siteId });
-    const { gateway } = siteState;
-    verifyCredential(gateway, credential);
-
-    const foreignMessages = messages.filter(
-      ({ gatewayId }) =>
-        gateway.isSiteDeleted ||
-        getComparisonKey(gatewayId) !== getComparisonKey(gateway.gatewayId),
-    );
-    if (foreignMessages.length > 0) {
-      await countForeignMessages(transaction, gateway, { foreignMessages, nowMs });
-      return { error: createUnknownGatewayError(foreignMessages[0].gatewayId) };
-    }
-    return { response: await storeMessages(transaction, siteState, { messages, nowMs }) };
-  });
-  if (error) throw error;
-  return response;
+  const request = { credential, messages, nowMs };
+  const isRoutine =
+    isSiteMonitored(siteState) && listForeignMessages(siteState.gateway, messages).length === 0;
+  const response = isRoutine ? await storeOptimistically(siteState, request) : null;
+  return response ?? storeWithLocks(site, request);
 }

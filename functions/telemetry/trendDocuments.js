@@ -9,11 +9,11 @@ function getTrendRef({ orgId, siteId, dayStartMs }) {
 }
 
 /** Reads the days that samples fall on. Lists the writeTrend argument of each day they change. */
-export async function readChangedTrends(transaction, { orgId, siteId }, samples) {
+export async function readChangedTrends(reader, { orgId, siteId }, samples) {
   if (samples.length === 0) return [];
   const samplesByDay = groupBy(samples, ({ timeMs }) => getTrendDayStartMs(timeMs));
   const days = Object.keys(samplesByDay).map((key) => ({ orgId, siteId, dayStartMs: Number(key) }));
-  const snapshots = await transaction.getAll(...days.map(getTrendRef));
+  const snapshots = await reader.getAll(...days.map(getTrendRef));
   return days.flatMap((day, index) => {
     const storedJson = snapshots[index].get('series') ?? '{}';
     const series = fillTrendSeries(JSON.parse(storedJson), samplesByDay[day.dayStartMs]);

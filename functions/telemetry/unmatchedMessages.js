@@ -1,7 +1,7 @@
 /** Counts unmatched messages per site, so that gateways never contend for one counter. */
 import { uniqBy } from 'es-toolkit';
 import { getDocumentRef } from '../common/database.js';
-import { encodeDocument, readDocument } from '../common/documents.js';
+import { decodeSnapshot, encodeDocument } from '../common/documents.js';
 import { getComparisonKey } from '../domain/text.js';
 
 const MAX_SOURCE_COUNT = 10;
@@ -15,15 +15,16 @@ function getSourceKey({ gatewayId, assetSerial }) {
   return getComparisonKey(JSON.stringify([gatewayId, assetSerial]));
 }
 
-export async function readUnmatchedCounter(transaction, gateway) {
-  return (await readDocument(getCounterRef(gateway), transaction)) ?? INITIAL_COUNTER;
+export async function readUnmatchedCounter(reader, gateway) {
+  const [snapshot] = await reader.getAll(getCounterRef(gateway));
+  return decodeSnapshot(snapshot) ?? INITIAL_COUNTER;
 }
 
 /**
  * Adds messages, each {gatewayId, assetSerials}, to counter. assetSerials is [null] when gatewayId
  * itself is unknown. The latest distinct sources are kept, newest first.
  */
-export function writeUnmatchedCounter(transaction, gateway, { counter, messages, nowMs }) {
+export function writeUnmatchedCounter(writer, gateway, { counter, messages, nowMs }) {
   const { orgId, siteId, siteName } = gateway;
   const newSources = messages.flatMap(({ gatewayId, assetSerials }) =>
     assetSerials.map((assetSerial) => ({ gatewayId, assetSerial, lastSeenAt: nowMs })),
@@ -39,5 +40,5 @@ export function writeUnmatchedCounter(transaction, gateway, { counter, messages,
     requestTimesMs: counter.requestTimesMs,
     updatedAt: nowMs,
   };
-  transaction.set(getCounterRef(gateway), encodeDocument(document));
+  writer.set(getCounterRef(gateway), encodeDocument(document));
 }

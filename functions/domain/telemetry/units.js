@@ -19,8 +19,8 @@ const CONVERSIONS = {
     { pattern: /^M[Ww][Hh]$/, convertValue: multiplyByThousand },
   ],
   '°C': [
-    { pattern: /^((°|º|deg)? ?C|℃|celsius)$/i, convertValue: keepValue },
-    { pattern: /^((°|º|deg)? ?F|℉|fahrenheit)$/i, convertValue: convertFahrenheit },
+    { pattern: /^((°|deg)? ?C|celsius)$/i, convertValue: keepValue },
+    { pattern: /^((°|deg)? ?F|fahrenheit)$/i, convertValue: convertFahrenheit },
   ],
   '%': [{ pattern: /^(%|pct|percent)$/i, convertValue: keepValue }],
   V: [{ pattern: /^(V ?(AC|DC)?|volts?)$/i, convertValue: keepValue }],
@@ -35,7 +35,7 @@ const CONVERSIONS = {
  * catalogUnit. Returns null when there is no conversion.
  */
 export function convertUnit(value, unit, catalogUnit) {
-  const unitText = typeof unit === 'string' ? unit.trim() : (unit ?? '');
+  const unitText = typeof unit === 'string' ? unit.trim().normalize('NFKC') : (unit ?? '');
   if (unitText === '') return value;
   if (typeof unitText !== 'string') return null;
   const conversion = CONVERSIONS[catalogUnit].find(({ pattern }) => pattern.test(unitText));

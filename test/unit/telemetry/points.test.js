@@ -29,6 +29,8 @@ describe('accepted points', () => {
     ['BT-1', 'temperature_c', 113, '°F', 45],
     ['BT-1', 'temperature_c', 113, 'degF', 45],
     ['BT-1', 'temperature_c', -5, 'C', -5],
+    ['BT-1', 'temperature_c', 25, '℃', 25],
+    ['BT-1', 'soc_pct', 90, '％', 90],
     ['DG-1', 'fuel_pct', ' 18.5 ', '%', 18.5],
     ['DG-1', 'fuel_pct', 0, '%', 0],
     ['DG-1', 'run_state', '3', 'state', 3],
