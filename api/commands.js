@@ -1,0 +1,14 @@
+import { fetchDocuments } from './documents';
+
+/** The time that a request accepted just before a deadline may take to be stored. */
+export const COMMIT_MARGIN_MS = 1000;
+
+/**
+ * Reads a command from the server; null when there is none. It uses a query, because Firestore
+ * answers a document read from an open listener, whose connection may be dead unnoticed.
+ */
+export async function fetchCommand(orgId, commandId) {
+  const querySpec = { collectionName: 'commands', filters: [['id', '==', commandId]], maxCount: 1 };
+  const [command = null] = await fetchDocuments(orgId, querySpec);
+  return command;
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Notice } from '../../components/display/Notice';
+import { describeRefusal } from '../../helpers/commands/refusals';
+
+/** Says why a command was not sent, and links to the command that is in its way. */
+export function RefusalNotice({ refusal, site }) {
+  const navigation = useNavigation();
+  const { reason, commandId } = refusal;
+  const { icon, title, message } = describeRefusal(reason);
+  const lock = reason === 'maintenance_lock' ? site.maintenanceLock : null;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <Notice
+      icon={icon}
+      color="critical"
+      title={title}
+      message={lock ? `${lock.userName}: “${lock.reason}”` : message}
+      actionLabel={commandId ? 'View that command' : null}
+      onAction={() => navigation.replace('CommandTracking', { commandId })}
+    />
+  );
+}
