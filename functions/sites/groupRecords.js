@@ -1,7 +1,7 @@
+import { HttpsError } from 'firebase-functions/https';
 import { writeAuditEntry } from '../common/audit.js';
 import { getDocumentRef } from '../common/database.js';
 import { readDocument } from '../common/documents.js';
-import { createArgumentError } from '../common/errors.js';
 import { createRecord, readDocumentsById, updateRecord } from './records.js';
 import { GROUP_NAME_KEY, writeUniqueKey } from './uniqueKeys.js';
 
@@ -12,8 +12,12 @@ import { GROUP_NAME_KEY, writeUniqueKey } from './uniqueKeys.js';
 export async function readTargetGroup(transaction, { orgId, groupId }) {
   if (groupId === null) return null;
   const group = await readDocument(getDocumentRef(orgId, 'groups', groupId), transaction);
-  if (!group)
-    throw createArgumentError('groupId', `groupId must be a group's id, got "${groupId}"`);
+  if (!group) {
+    throw new HttpsError('invalid-argument', `groupId must be a group's id, got "${groupId}"`, {
+      field: 'groupId',
+      reason: 'group_deleted',
+    });
+  }
   return group;
 }
 

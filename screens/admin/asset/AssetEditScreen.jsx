@@ -1,0 +1,22 @@
+import { useDeletion } from '../../../hooks/admin/useDeletion';
+import { useFleetQuery, useSite } from '../../../hooks/useFleet';
+import { useSiteAssets } from '../../../hooks/useSiteData';
+import { MissingRecordScreen } from '../MissingRecordScreen';
+import { AssetForm } from './AssetForm';
+
+export function AssetEditScreen({ route }) {
+  const { siteId, assetId, serial } = route.params;
+  const fleetQuery = useFleetQuery();
+  const site = useSite(siteId);
+  const assetsQuery = useSiteAssets(siteId);
+  const liveAsset = assetsQuery.data?.find(({ id }) => id === assetId);
+  const { record: asset, ...deletion } = useDeletion(liveAsset);
+  const title = assetId ? 'Edit asset' : 'New asset';
+
+  if (!site)
+    return <MissingRecordScreen kind="close" title={title} query={fleetQuery} noun="site" />;
+  if (assetId && !asset) {
+    return <MissingRecordScreen kind="close" title={title} query={assetsQuery} noun="asset" />;
+  }
+  return <AssetForm title={title} site={site} asset={asset} serial={serial} deletion={deletion} />;
+}
