@@ -1,0 +1,22 @@
+import { FormScreen } from '../../components/layout/FormScreen';
+import { changePasswordSchema } from '../../helpers/accounts/formSchemas';
+import { useAccount } from '../../hooks/accounts/useAccount';
+import { usePasswordForm } from '../../hooks/accounts/usePasswordForm';
+import { PasswordField } from '../auth/AccountFields';
+
+export function ChangePasswordScreen({ navigation }) {
+  const form = usePasswordForm({
+    schema: changePasswordSchema,
+    defaultValues: { password: '', newPassword: '' },
+    onSubmit: useAccount().changePassword,
+    successMessage: 'Password changed',
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen form={form} title="Change password" submitLabel="Save password">
+      <PasswordField form={form} label="Current password" nextField="newPassword" />
+      <PasswordField form={form} name="newPassword" label="New password" isNew />
+    </FormScreen>
+  );
+}
