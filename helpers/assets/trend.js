@@ -1,0 +1,77 @@
+import {
+  getTrendSlotStartMs,
+  listTrendSamples,
+  TREND_SLOT_MS,
+} from '@mastwatch/functions/domain/trends';
+import { countBy } from 'es-toolkit';
+import { formatNumber } from '../formatNumbers';
+import { joinDetails } from '../text';
+import { formatReading } from './formatReadings';
+
+function splitAtGaps(samples, maxGapMs) {
+  const segments = [];
+  samples.forEach((sample, index) => {
+    if (index === 0 || sample.timeMs - samples[index - 1].timeMs > maxGapMs) segments.push([]);
+    segments.at(-1).push(sample);
+  });
+  return segments;
+}
+
+/**
+ * Returns {range, startMs, endMs, samples, segments} for one point. A sample is {timeMs, value}, at
+ * the start of its slot, and a segment is a run of samples without a gap. latestReading replaces the
+ * sample of its slot and adds its ts, so that the line ends on the value that the gauge shows.
+ */
+export function buildTrend(trendDocuments, { assetId, point, range, endMs, latestReading }) {
+  const startMs = endMs - range.durationMs;
+  const latestSlotMs = latestReading && getTrendSlotStartMs(latestReading.ts);
+  const samples = listTrendSamples(trendDocuments, {
+    assetId,
+    point,
+    startMs: startMs + TREND_SLOT_MS,
+    endMs,
+  })
+    .map((sample) =>
+      sample.timeMs === latestSlotMs
+        ? { ...sample, value: latestReading.value, ts: latestReading.ts }
+        : sample,
+    )
+    .filter((sample) => sample.value !== null);
+  return { range, startMs, endMs, samples, segments: splitAtGaps(samples, range.maxGapMs) };
+}
+
+export function countColumns({ range }) {
+  return range.durationMs / range.columnMs;
+}
+
+/** Returns the last sample in a touch column, or {timeMs, value: null} in a gap. */
+export function getColumnSample({ range, startMs, samples }, columnIndex) {
+  const columnEndMs = startMs + (columnIndex + 1) * range.columnMs;
+  const columnSamples = samples.filter(
+    ({ timeMs }) => timeMs > columnEndMs - range.columnMs && timeMs <= columnEndMs,
+  );
+  return columnSamples.at(-1) ?? { timeMs: getTrendSlotStartMs(columnEndMs), value: null };
+}
+
+function formatStateShares(samples, { stateLabels }) {
+  const counts = countBy(samples, (sample) => sample.value);
+  return Object.entries(counts).map(
+    ([state, count]) => `${stateLabels[state]} ${formatNumber((100 * count) / samples.length)}%`,
+  );
+}
+
+/** Summarises one or more samples: each state's share, a counter's ends, or a measurement's spread. */
+export function summarizeSamples(samples, definition) {
+  if (definition.kind === 'enumeration') {
+    return joinDetails(...formatStateShares(samples, definition));
+  }
+  const values = samples.map((sample) => sample.value);
+  const formatValue = (value) => formatReading(definition, { value });
+  if (definition.kind === 'counter') {
+    return `From ${formatValue(values[0])} to ${formatValue(values.at(-1))}`;
+  }
+  return joinDetails(
+    `Low ${formatValue(Math.min(...values))}`,
+    `High ${formatValue(Math.max(...values))}`,
+  );
+}

@@ -1,0 +1,72 @@
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Hero } from '../../components/display/Hero';
+import { CONTENT_COLUMN_STYLE } from '../../components/layout/Screen';
+import { ConnectionBanner } from '../../components/states/ConnectionBanner';
+import { useColors } from '../../hooks/useColors';
+import { HERO_COLORS } from '../../theme/heroColors';
+import { MOTION_DURATION_MS, SPACE } from '../../theme/tokens';
+
+/** The height of the picture below the header, and how far the first cards overlap it. */
+const HORIZON_HEIGHT = 78;
+const CARD_OVERLAP = 10;
+const INITIAL_HERO_HEIGHT = 280;
+
+/** Scrolls header over the dusk picture, and children below it. */
+export function HomeFrame({ header, children }) {
+  const backgroundColor = useColors().background;
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const isFocused = useIsFocused();
+  const scrollRef = useRef(null);
+  const [heroHeight, setHeroHeight] = useState(INITIAL_HERO_HEIGHT);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const statusBarStyle = {
+    height: insets.top,
+    opacity: isScrolled ? 1 : 0,
+    transitionProperty: 'opacity',
+    transitionDuration: MOTION_DURATION_MS,
+  };
+  useScrollToTop(scrollRef);
+
+  return (
+    <View style={[styles.fill, { backgroundColor }]}>
+      {isFocused ? <StatusBar style="light" /> : null}
+      <ScrollView
+        ref={scrollRef}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SPACE.sm)}
+      >
+        <View style={[styles.sky, { top: -window.height, height: window.height }]} />
+        <View
+          onLayout={({ nativeEvent }) => setHeroHeight(nativeEvent.layout.height)}
+          style={[styles.hero, sideInsets, { paddingTop: insets.top + SPACE.sm }]}
+        >
+          <View style={StyleSheet.absoluteFill}>
+            <Hero width={window.width} height={heroHeight} />
+          </View>
+          <View style={CONTENT_COLUMN_STYLE}>
+            <ConnectionBanner />
+            {header}
+          </View>
+        </View>
+        <View style={[styles.content, sideInsets]}>
+          <View style={CONTENT_COLUMN_STYLE}>{children}</View>
+        </View>
+      </ScrollView>
+      <Animated.View style={[styles.sky, statusBarStyle]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sky: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: HERO_COLORS.zenith },
+  hero: { paddingBottom: HORIZON_HEIGHT },
+  content: { marginTop: -CARD_OVERLAP, paddingBottom: SPACE.lg },
+});

@@ -1,0 +1,43 @@
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/display/AppText';
+import { Badge } from '../../components/display/Badge';
+import { Card } from '../../components/layout/Card';
+import { Column, Row } from '../../components/layout/Stack';
+import { listAlarmBadges } from '../../helpers/sites/siteAlarms';
+import { formatPowerDuration, formatPowerSentence } from '../../helpers/sites/sitePower';
+import { PowerFlowDiagram } from './PowerFlowDiagram';
+
+/** state is from useSiteState, and flow from buildPowerFlow. */
+export function PowerFlowCard({ site, state, flow }) {
+  const { nowMs } = state.plant;
+  const durationText = formatPowerDuration(site, state.readings, nowMs);
+  const badges = listAlarmBadges(state.alarms.filter((alarm) => alarm.assetId !== null));
+  return (
+    <Card>
+      <Column gap="sm">
+        <Row gap="xxs" align="baseline" justify="space-between" isWrapping>
+          <AppText role="heading" variant="heading" style={styles.sentence}>
+            {formatPowerSentence(site, nowMs)}
+          </AppText>
+          {durationText ? (
+            <AppText variant="caption" color="textMuted">
+              {durationText}
+            </AppText>
+          ) : null}
+        </Row>
+        {badges.length > 0 ? (
+          <Row gap="xs" isWrapping>
+            {badges.map((badge) => (
+              <Badge key={badge.label} {...badge} />
+            ))}
+          </Row>
+        ) : null}
+      </Column>
+      <PowerFlowDiagram flow={flow} isLive={state.isLive} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  sentence: { flexShrink: 1 },
+});

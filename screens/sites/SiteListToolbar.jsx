@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { Chip, ChipBar } from '../../components/controls/Chip';
+import { FilterChip } from '../../components/controls/FilterChip';
+import { GroupFilterChip } from '../../components/controls/GroupFilterChip';
+import { SearchField } from '../../components/controls/SearchField';
+import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { ALARM_OPTIONS, STATUS_OPTIONS } from '../../helpers/sites/siteFilters';
+import { findOrderOption, ORDER_OPTIONS } from '../../helpers/sites/siteOrder';
+
+function OrderChip({ order, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        icon="sort-variant"
+        aria-label={`Sort by: ${findOrderOption(order).label}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen ? (
+        <OptionSheet
+          title="Sort by"
+          options={ORDER_OPTIONS}
+          value={order}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+/** list is from useSiteList. */
+export function SiteListToolbar({ list }) {
+  const { filters, setFilters } = list;
+  return (
+    <>
+      <SearchField
+        placeholder="Search name, code or gateway"
+        value={filters.query}
+        onChange={(query) => setFilters({ query })}
+      />
+      <ChipBar>
+        <GroupFilterChip value={filters.groupId} onChange={(groupId) => setFilters({ groupId })} />
+        <FilterChip
+          title="Status"
+          options={STATUS_OPTIONS}
+          value={filters.status}
+          onChange={(status) => setFilters({ status })}
+        />
+        <FilterChip
+          title="Alarm type"
+          options={ALARM_OPTIONS}
+          value={filters.alarmType}
+          onChange={(alarmType) => setFilters({ alarmType })}
+        />
+        <OrderChip order={list.order} onChange={list.setOrder} />
+      </ChipBar>
+    </>
+  );
+}
