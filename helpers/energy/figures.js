@@ -23,9 +23,11 @@ function formatFigure(value) {
   return formatNumber(value, value === 0 || value >= 99.95 ? 0 : 1);
 }
 
-/** Returns the {value, unit} texts of kwh; the value is "—" when kwh is undefined. */
-export function formatEnergy(kwh) {
-  const { unit, unitKwh } = getEnergyUnit(kwh);
+/**
+ * Returns the {value, unit} texts of kwh; the value is "—" when kwh is undefined. Figures that are
+ * read together pass the same result of getEnergyUnit.
+ */
+export function formatEnergy(kwh, { unit, unitKwh } = getEnergyUnit(kwh)) {
   return { value: formatFigure(kwh / unitKwh), unit };
 }
 

@@ -3,13 +3,14 @@
  * today; or {unit: 'custom', startDate, endDate}.
  */
 import { getMonth, getPreviousRange } from '@mastwatch/functions/domain/energy/dateRanges';
-import { addDays, DATE_FORMAT } from '@mastwatch/functions/domain/time';
+import { addDays, countDates, DATE_FORMAT } from '@mastwatch/functions/domain/time';
 import moment from 'moment-timezone';
 import { formatDate } from '../formatTimes';
 
 export const TODAY_PERIOD = { unit: 'day', date: null };
 
 const MOMENT_UNITS = { day: 'day', week: 'isoWeek', month: 'month' };
+const MAX_ABBREVIATED_DAY_COUNT = 31;
 
 /** Returns the {startDate, endDate} of period. */
 export function getPeriodRange(period, today) {
@@ -29,6 +30,9 @@ export function createPeriod(unit, range, today) {
 
 /** Formats "Tue 5 Jan", "4 – 10 Jan" or "28 Dec – 3 Jan", with the year unless it is today's. */
 export function formatDateRange({ startDate, endDate }, today) {
+  if (countDates(startDate, endDate) > MAX_ABBREVIATED_DAY_COUNT) {
+    return `${formatDate(startDate)} – ${formatDate(endDate)}`;
+  }
   const year = endDate.slice(0, 4) === today.slice(0, 4) ? '' : ' YYYY';
   if (startDate === endDate) return formatDate(endDate, `ddd D MMM${year}`);
   const startPattern = getMonth(startDate) === getMonth(endDate) ? 'D' : 'D MMM';

@@ -4,16 +4,15 @@ import { Dot } from '../../components/display/Dot';
 import { Icon } from '../../components/display/Icon';
 import { Quantity } from '../../components/display/Metric';
 import { Row } from '../../components/layout/Stack';
-import { formatEnergy, SOURCE_LABELS } from '../../helpers/energy/figures';
+import { formatEnergy, getEnergyUnit, SOURCE_LABELS } from '../../helpers/energy/figures';
 import { formatQuantity } from '../../helpers/formatNumbers';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { SPACE } from '../../theme/tokens';
 
 const SYMBOL_SIZE = 14;
 
-function LegendItem({ symbol, label, kwh, isWide }) {
+function LegendItem({ symbol, label, energy, isWide }) {
   const isCompact = useIsCompact();
-  const energy = formatEnergy(kwh);
   return (
     <Row
       accessible
@@ -34,6 +33,7 @@ function LegendItem({ symbol, label, kwh, isWide }) {
 
 /** Names each series of the chart, with its figure in totals or previousTotals; both may be null. */
 export function ChartLegend({ totals, previousTotals, previousName }) {
+  const energyUnit = getEnergyUnit(totals?.generatedKwh);
   return (
     <Row isWrapping style={styles.legend}>
       {Object.entries(SOURCE_LABELS).map(([source, label]) => (
@@ -41,27 +41,27 @@ export function ChartLegend({ totals, previousTotals, previousName }) {
           key={source}
           symbol={<Dot color={source} />}
           label={label}
-          kwh={totals?.generatedKwhBySource[source]}
+          energy={formatEnergy(totals?.generatedKwhBySource[source], energyUnit)}
         />
       ))}
       <LegendItem
         isWide
         symbol={<Icon name="minus-thick" size={SYMBOL_SIZE} />}
         label="Consumed"
-        kwh={totals?.consumedKwh}
+        energy={formatEnergy(totals?.consumedKwh, energyUnit)}
       />
       <LegendItem
         isWide
         symbol={<Icon name="dots-horizontal" size={SYMBOL_SIZE} color="textMuted" />}
         label={`Generated, ${previousName}`}
-        kwh={previousTotals?.generatedKwh}
+        energy={formatEnergy(previousTotals?.generatedKwh, energyUnit)}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACE.md, rowGap: 6 },
+  legend: { columnGap: SPACE.lg, rowGap: SPACE.xs, marginTop: -SPACE.xs },
   item: { flexGrow: 1, flexBasis: '40%' },
   wideItem: { width: '100%' },
   symbol: { width: SYMBOL_SIZE },

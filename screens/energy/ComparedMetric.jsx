@@ -4,6 +4,7 @@ import { Icon } from '../../components/display/Icon';
 import { Metric } from '../../components/display/Metric';
 import { Row } from '../../components/layout/Stack';
 import { describeChange, hasFigures } from '../../helpers/energy/figures';
+import { SPACE } from '../../theme/tokens';
 
 const DIRECTIONS = {
   up: { icon: 'arrow-up', label: 'Up' },
@@ -12,21 +13,34 @@ const DIRECTIONS = {
 };
 
 /** One field of report's totals, with its change on the previous period. */
-export function ComparedMetric({ report, field, formatValue, previousName, ...metricProps }) {
+export function ComparedMetric({
+  report,
+  field,
+  formatValue,
+  previousName,
+  isLarge,
+  ...metricProps
+}) {
   const value = report.totals[field];
   const change = hasFigures(report) ? describeChange(value, report.previousTotals[field]) : null;
   return (
-    <View style={styles.metric}>
-      <Metric {...metricProps} {...formatValue(value)} />
+    <View style={[styles.metric, isLarge && styles.largeMetric]}>
+      <Metric variant={isLarge ? 'value' : 'valueSmall'} {...metricProps} {...formatValue(value)} />
       {change ? (
         <Row
           accessible
           aria-label={`${DIRECTIONS[change.direction].label} ${change.text} on the ${previousName}`}
           gap="xxs"
+          align="flex-start"
         >
-          <Icon name={DIRECTIONS[change.direction].icon} size={14} color="textMuted" />
-          <AppText variant="caption" color="textMuted">
-            {change.text}
+          <Icon
+            name={DIRECTIONS[change.direction].icon}
+            size={14}
+            color="textMuted"
+            style={styles.arrow}
+          />
+          <AppText variant="caption" color="textMuted" style={styles.change}>
+            {isLarge ? `${change.text} on ${previousName}` : change.text}
           </AppText>
         </Row>
       ) : null}
@@ -36,4 +50,7 @@ export function ComparedMetric({ report, field, formatValue, previousName, ...me
 
 const styles = StyleSheet.create({
   metric: { flexGrow: 1, alignSelf: 'flex-start' },
+  largeMetric: { flexBasis: '45%' },
+  arrow: { marginTop: SPACE.xxs, marginLeft: -SPACE.xxs },
+  change: { flexShrink: 1 },
 });

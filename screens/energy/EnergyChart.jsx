@@ -1,55 +1,70 @@
-import { clamp } from 'es-toolkit';
-import { useMemo } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { layOutChart } from '../../helpers/energy/chartLayout';
-import { describeTotals } from '../../helpers/energy/figures';
-import { useLayoutWidth } from '../../hooks/useLayoutWidth';
-import { ChartDrawing } from './ChartDrawing';
+import { useMemo, useState } from 'react';
+import { ChartFrame } from '../../components/charts/ChartFrame';
+import { AppText } from '../../components/display/AppText';
+import { Column, Row } from '../../components/layout/Stack';
+import { getValueAxis } from '../../helpers/charts/valueAxis';
+import { listBars } from '../../helpers/energy/bars';
+import { getPeakKwh, listAxisLabels } from '../../helpers/energy/chartLayout';
+import { describeTotals, formatEnergy, getEnergyUnit } from '../../helpers/energy/figures';
+import { formatNumber, formatQuantity } from '../../helpers/formatNumbers';
+import { useToday } from '../../hooks/energy/useToday';
+import { useOrganisation } from '../../hooks/useSession';
+import { ChartLegend } from './ChartLegend';
+import { EnergyPlot } from './EnergyPlot';
 
-/** A drag reads bars once it is this far sideways, and scrolls the screen once this far vertical. */
-const DRAG_OFFSETS = [-8, 8];
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const PLOT_HEIGHT = 128;
 
-/** A tap, a sideways drag or a screen reader's swipe selects a bar; a second tap selects null. */
-export function EnergyChart({ bars, totals, selectedIndex, onSelect }) {
-  const { width, onLayout } = useLayoutWidth();
-  const layout = useMemo(() => layOutChart(bars, width), [bars, width]);
+function getLegendNote(bar) {
+  if (!bar) return 'Touch a bar to read it';
+  if (!bar.totals) return 'No data';
+  return `${formatQuantity(formatEnergy(bar.totals.generatedKwh))} generated`;
+}
+
+/** The chart of report, and a legend that reads the selected bar or else the whole period. */
+export function EnergyChart({ report, previousName }) {
+  const { timeZone } = useOrganisation();
+  const today = useToday();
+  const [selectedIndex, setSelectedIndex] = useState(null);
+  const bars = useMemo(() => listBars(report, { timeZone, today }), [report, timeZone, today]);
+  const axis = getValueAxis(0, getPeakKwh(bars));
+  const { unit, unitKwh } = getEnergyUnit(axis.max);
   const selectedBar = bars[selectedIndex];
-
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .onStart(({ x }) => {
-      const index = layout.getIndexAt(x);
-      onSelect(index === selectedIndex ? null : index);
-    });
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX(DRAG_OFFSETS)
-    .failOffsetY(DRAG_OFFSETS)
-    .onUpdate(({ x }) => onSelect(layout.getIndexAt(x)));
-
-  function selectAdjacentBar({ nativeEvent }) {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    onSelect(clamp((selectedIndex ?? -1) + step, 0, bars.length - 1));
-  }
+  const { totals, previousTotals } = selectedBar ?? report;
+  const hasPreviousFigures = bars.some((bar) => bar.previousTotals !== null);
 
   return (
-    <GestureDetector gesture={Gesture.Race(drag, tap)}>
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={`Energy chart. ${describeTotals(totals)}`}
-        aria-valuetext={
-          selectedBar && `${selectedBar.label}. ${describeTotals(selectedBar.totals)}`
-        }
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={selectAdjacentBar}
-        collapsable={false}
-        onLayout={onLayout}
-      >
-        <ChartDrawing layout={layout} width={width} selectedIndex={selectedIndex} />
-      </View>
-    </GestureDetector>
+    <>
+      <Column gap="xxs">
+        <AppText aria-hidden variant="small" color="textMuted">
+          {unit}
+        </AppText>
+        <ChartFrame
+          axis={axis}
+          formatTick={(kwh) => formatNumber(kwh / unitKwh, axis.decimalCount)}
+          xLabels={listAxisLabels(bars)}
+          height={PLOT_HEIGHT}
+          itemCount={bars.length}
+          selectedIndex={selectedIndex}
+          onSelect={setSelectedIndex}
+          summary={`Energy chart. ${describeTotals(report.totals)}`}
+          selectionText={selectedBar && `${selectedBar.label}. ${describeTotals(totals)}`}
+        >
+          {(plot) => <EnergyPlot bars={bars} plot={plot} selectedIndex={selectedIndex} />}
+        </ChartFrame>
+      </Column>
+      <Row justify="space-between" gap="xs" isWrapping>
+        <AppText variant="captionStrong" color={selectedBar ? 'accentText' : 'text'}>
+          {selectedBar?.label ?? (report.isPartialComparison ? 'So far' : 'In total')}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {getLegendNote(selectedBar)}
+        </AppText>
+      </Row>
+      <ChartLegend
+        totals={totals}
+        previousTotals={hasPreviousFigures ? previousTotals : null}
+        previousName={previousName}
+      />
+    </>
   );
 }

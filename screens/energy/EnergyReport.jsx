@@ -12,11 +12,12 @@ import { SiteRankings } from './SiteRankings';
 
 const SKELETON_HEIGHTS = [480, 96];
 
-function FiguresTime({ computedAt }) {
-  const clock = useClock(MINUTE_MS);
+function FiguresTime({ report, previousName }) {
+  const time = formatRecentTime(report.computedAt, useClock(MINUTE_MS));
   return (
     <AppText variant="caption" color="textMuted" align="center">
-      {`Figures as of ${formatRecentTime(computedAt, clock)}`}
+      {`Figures as of ${time}`}
+      {report.isPartialComparison ? `, compared with the same part of the ${previousName}` : null}
     </AppText>
   );
 }
@@ -39,7 +40,7 @@ export function EnergyReport({ selection, children }) {
               previousName={previousName}
             />
             <FuelAndSolarCard report={report} previousName={previousName} />
-            <FiguresTime computedAt={report.computedAt} />
+            <FiguresTime report={report} previousName={previousName} />
           </>
         )}
       </QueryState>

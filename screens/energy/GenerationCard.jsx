@@ -1,54 +1,13 @@
-import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/display/AppText';
 import { IconTile } from '../../components/display/IconTile';
 import { MetricRow } from '../../components/display/Metric';
 import { Card } from '../../components/layout/Card';
-import { Column, Row } from '../../components/layout/Stack';
-import { listBars } from '../../helpers/energy/bars';
-import { formatEnergy, hasFigures } from '../../helpers/energy/figures';
-import { formatQuantity } from '../../helpers/formatNumbers';
-import { useToday } from '../../hooks/energy/useToday';
-import { useOrganisation } from '../../hooks/useSession';
+import { Column } from '../../components/layout/Stack';
+import { formatEnergy, getEnergyUnit, hasFigures } from '../../helpers/energy/figures';
 import { SPACE } from '../../theme/tokens';
-import { ChartLegend } from './ChartLegend';
 import { ComparedMetric } from './ComparedMetric';
 import { EnergyChart } from './EnergyChart';
-
-function getLegendNote(bar) {
-  if (!bar) return 'Touch a bar to read it';
-  if (!bar.totals) return 'No data';
-  return `${formatQuantity(formatEnergy(bar.totals.generatedKwh))} generated`;
-}
-
-function ChartWithLegend({ report, previousName }) {
-  const { timeZone } = useOrganisation();
-  const today = useToday();
-  const [selectedIndex, setSelectedIndex] = useState(null);
-  const bars = useMemo(() => listBars(report, { timeZone, today }), [report, timeZone, today]);
-  const selectedBar = bars[selectedIndex];
-  const { totals, previousTotals } = selectedBar ?? report;
-
-  return (
-    <>
-      <EnergyChart
-        bars={bars}
-        totals={report.totals}
-        selectedIndex={selectedIndex}
-        onSelect={setSelectedIndex}
-      />
-      <Row justify="space-between" gap="xs" isWrapping>
-        <AppText variant="captionStrong" color={selectedBar ? 'accentText' : 'text'}>
-          {selectedBar?.label ?? (report.isPartialComparison ? 'So far' : 'In total')}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {getLegendNote(selectedBar)}
-        </AppText>
-      </Row>
-      <ChartLegend totals={totals} previousTotals={previousTotals} previousName={previousName} />
-    </>
-  );
-}
 
 function NoFiguresMessage() {
   return (
@@ -66,21 +25,22 @@ function NoFiguresMessage() {
 
 /** Generated against consumed energy: the totals, the chart and its legend. */
 export function GenerationCard({ report, previousName }) {
-  const metricProps = { report, previousName, formatValue: formatEnergy, variant: 'value' };
-  const comparedPart = report.isPartialComparison ? 'the same part of the' : 'the';
+  const energyUnit = getEnergyUnit(report.totals.generatedKwh);
+  const formatValue = (kwh) => formatEnergy(kwh, energyUnit);
+  const metricProps = { report, previousName, formatValue, isLarge: true };
   return (
     <Card>
-      <MetricRow>
-        <ComparedMetric {...metricProps} label="Generated" field="generatedKwh" />
-        <ComparedMetric {...metricProps} label="Consumed" field="consumedKwh" />
-      </MetricRow>
+      <Column gap="xs">
+        <MetricRow>
+          <ComparedMetric {...metricProps} label="Generated" field="generatedKwh" />
+          <ComparedMetric {...metricProps} label="Consumed" field="consumedKwh" />
+        </MetricRow>
+        <AppText variant="small" color="textMuted">
+          Generated includes battery discharge
+        </AppText>
+      </Column>
       {hasFigures(report) ? (
-        <>
-          <AppText variant="small" color="textMuted">
-            {`Generated includes battery discharge. Compared with ${comparedPart} ${previousName}.`}
-          </AppText>
-          <ChartWithLegend report={report} previousName={previousName} />
-        </>
+        <EnergyChart report={report} previousName={previousName} />
       ) : (
         <NoFiguresMessage />
       )}

@@ -1,4 +1,3 @@
-import { UNGROUPED_NAME } from '@mastwatch/functions/domain/schemas/group';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Chip } from '../../components/controls/Chip';
@@ -6,6 +5,7 @@ import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { PickerSheet } from '../../components/sheets/PickerSheet';
 import { SitePickerSheet } from '../../components/sheets/SitePickerSheet';
 import { ALL_SITES_SCOPE } from '../../helpers/energy/scopes';
+import { ALL_GROUPS, listGroupOptions } from '../../helpers/sites/siteFilters';
 import { useGroups } from '../../hooks/useFleet';
 import { SITE_ICON } from '../../theme/symbols';
 import { MAX_CONTENT_WIDTH } from '../../theme/tokens';
@@ -31,10 +31,7 @@ export function ScopeChip({ selection: { scope, scopeName }, onChange }) {
     else setOpenSheet(type);
   }
 
-  const groupOptions = [
-    ...groups.map(({ id, name }) => ({ value: id, label: name })),
-    { value: null, label: UNGROUPED_NAME },
-  ];
+  const groupOptions = listGroupOptions(groups).filter(({ value }) => value !== ALL_GROUPS);
   const idSheetProps = {
     value: scope.type === openSheet ? scope.id : undefined,
     onSelect: (id) => onChange({ type: openSheet, id }),
