@@ -1,26 +1,6 @@
 import { compareSeverities } from '@mastwatch/functions/domain/alarms/alarmTypes';
 import { canOperateSite, isSiteInMemberGroups } from '@mastwatch/functions/domain/permissions';
 
-/** The value of a filter that is not set. It is not null, because a null groupId is "Ungrouped". */
-export const ANY_VALUE = 'any';
-
-export const NO_ALARM_FILTERS = { severity: ANY_VALUE, type: ANY_VALUE, groupId: ANY_VALUE };
-
-/** A deleted site counts as ungrouped. */
-function getGroupId(site) {
-  return site?.groupId ?? null;
-}
-
-export function filterAlarms(alarms, filters, sitesById) {
-  const isMatch = (name, value) => filters[name] === ANY_VALUE || filters[name] === value;
-  return alarms.filter(
-    (alarm) =>
-      isMatch('severity', alarm.severity) &&
-      isMatch('type', alarm.type) &&
-      isMatch('groupId', getGroupId(sitesById.get(alarm.siteId))),
-  );
-}
-
 export function isAcknowledged(alarm) {
   return alarm.ackBy !== null;
 }
@@ -35,8 +15,9 @@ export function sortAlarmsByUrgency(alarms) {
   );
 }
 
+/** A missing site, which was deleted, counts as ungrouped. */
 export function canAcknowledgeAlarm(member, alarm, site) {
-  return !isAcknowledged(alarm) && canOperateSite(member, { groupId: getGroupId(site) });
+  return !isAcknowledged(alarm) && canOperateSite(member, { groupId: site?.groupId ?? null });
 }
 
 /** Whether an open alarm calls for a banner or a sound on member's phone. */

@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
-import { ANY_VALUE, filterAlarms, sortAlarmsByUrgency } from '../../helpers/alarms/selectAlarms';
+import { filterAlarms } from '../../helpers/alarms/alarmFilters';
+import { sortAlarmsByUrgency } from '../../helpers/alarms/selectAlarms';
+import { ALL_GROUPS } from '../../helpers/sites/siteFilters';
 import { useOpenAlarms, useSitesById } from '../useFleet';
 import { usePagedQuery } from '../useLiveData';
 
@@ -24,7 +26,7 @@ export function useMatchingOpenAlarms(filters) {
 export function useClearedAlarms(filters) {
   const sitesById = useSitesById();
   const serverFilters = ['severity', 'type']
-    .filter((name) => filters[name] !== ANY_VALUE)
+    .filter((name) => filters[name] !== null)
     .map((name) => [name, '==', filters[name]]);
   const query = usePagedQuery(
     {
@@ -32,7 +34,7 @@ export function useClearedAlarms(filters) {
       filters: [...serverFilters, ['clearedAt', '>', 0]],
       order: ['clearedAt', 'desc'],
     },
-    filters.groupId === ANY_VALUE ? PAGE_SIZE : GROUP_PAGE_SIZE,
+    filters.groupId === ALL_GROUPS ? PAGE_SIZE : GROUP_PAGE_SIZE,
   );
   const alarms = useMemo(
     () => filterAlarms(query.data ?? [], filters, sitesById),

@@ -1,4 +1,4 @@
-import { NO_ALARM_FILTERS } from '../../helpers/alarms/selectAlarms';
+import { NO_ALARM_FILTERS } from '../../helpers/alarms/alarmFilters';
 import { useAlarmViewStore } from '../../stores/alarmViewStore';
 import { resetStore } from '../../stores/resetStore';
 
@@ -7,10 +7,15 @@ const ACTIONS = {
   setFilter: (name, value) =>
     useAlarmViewStore.setState(({ filters }) => ({ filters: { ...filters, [name]: value } })),
   clearFilters: () => useAlarmViewStore.setState({ filters: NO_ALARM_FILTERS }),
+  toggleFilters: () =>
+    useAlarmViewStore.setState(({ areFiltersShown }) => ({
+      areFiltersShown: !areFiltersShown,
+      filters: NO_ALARM_FILTERS,
+    })),
   resetView: () => resetStore(useAlarmViewStore),
 };
 
-/** Returns the Alarms screen's {tab, filters} and the functions that change them. */
+/** Returns the Alarms screen's {tab, areFiltersShown, filters} and the functions that change them. */
 export function useAlarmView() {
   return { ...useAlarmViewStore(), ...ACTIONS };
 }

@@ -16,6 +16,7 @@ import {
 } from '../../helpers/alarms/describeAlarm';
 import { canAcknowledgeAlarm, isAcknowledged } from '../../helpers/alarms/selectAlarms';
 import { formatAge, formatDayAndTime, formatRecentTime } from '../../helpers/formatTimes';
+import { MAINTENANCE_SYMBOL } from '../../helpers/sites/siteFilters';
 import { joinDetails } from '../../helpers/text';
 import { useAcknowledgementForm } from '../../hooks/alarms/useAcknowledgementForm';
 import { useCurrentLevel } from '../../hooks/alarms/useCurrentLevel';
@@ -98,8 +99,8 @@ export function AlarmSheet({ initialAlarm, onClose }) {
       <AlarmStatus alarm={alarm} clock={clock} />
       {alarm.isOpen && site?.maintenanceLock ? (
         <Notice
-          icon="wrench-outline"
-          color="accentText"
+          icon={MAINTENANCE_SYMBOL.icon}
+          color={MAINTENANCE_SYMBOL.color}
           title="Site under maintenance"
           message={site.maintenanceLock.reason}
         />

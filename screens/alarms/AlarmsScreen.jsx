@@ -1,19 +1,16 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Chip, ChipBar } from '../../components/controls/Chip';
 import { RoundButton } from '../../components/controls/RoundButton';
-import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { TextButton } from '../../components/controls/TextButton';
 import { Screen } from '../../components/layout/Screen';
-import { ANY_VALUE, isAcknowledged } from '../../helpers/alarms/selectAlarms';
+import { isAcknowledged } from '../../helpers/alarms/selectAlarms';
 import { formatNumber } from '../../helpers/formatNumbers';
-import { useActiveAlarmFilters } from '../../hooks/alarms/useAlarmFilterOptions';
 import { useMatchingOpenAlarms } from '../../hooks/alarms/useAlarmLists';
 import { useAlarmSelection } from '../../hooks/alarms/useAlarmSelection';
 import { useAlarmView } from '../../hooks/alarms/useAlarmView';
 import { useIsOffline } from '../../hooks/useConnection';
-import { AlarmFilterSheet } from './AlarmFilterSheet';
 import { AlarmSheet } from './AlarmSheet';
+import { AlarmToolbar } from './AlarmToolbar';
 import { ClearedAlarmList } from './ClearedAlarmList';
 import { LinkedAlarmSheet } from './LinkedAlarmSheet';
 import { OpenAlarmList } from './OpenAlarmList';
@@ -23,34 +20,6 @@ function describeAcknowledgements(openAlarms) {
   if (openAlarms.length === 0) return null;
   const count = openAlarms.filter((alarm) => !isAcknowledged(alarm)).length;
   return count > 0 ? `${formatNumber(count)} not acknowledged` : 'All acknowledged';
-}
-
-function AlarmToolbar({ openCount, onChangeTab }) {
-  const { tab, setFilter } = useAlarmView();
-  const activeFilters = useActiveAlarmFilters();
-  const tabs = [
-    { value: 'open', label: openCount > 0 ? `Open ${formatNumber(openCount)}` : 'Open' },
-    { value: 'cleared', label: 'Cleared' },
-  ];
-  return (
-    <>
-      <SegmentedControl options={tabs} value={tab} onChange={onChangeTab} />
-      {activeFilters.length > 0 ? (
-        <ChipBar>
-          {activeFilters.map(({ name, label }) => (
-            <Chip
-              key={name}
-              icon="close"
-              label={label}
-              aria-label={`Remove filter: ${label}`}
-              fill="surfaceRaised"
-              onPress={() => setFilter(name, ANY_VALUE)}
-            />
-          ))}
-        </ChipBar>
-      ) : null}
-    </>
-  );
 }
 
 /** Returns the Screen props that apply while alarms are being selected. */
@@ -71,12 +40,11 @@ function getSelectionProps(selection) {
 }
 
 export function AlarmsScreen({ navigation, route }) {
-  const { tab, filters, setTab, resetView } = useAlarmView();
+  const { tab, filters, areFiltersShown, setTab, toggleFilters, resetView } = useAlarmView();
   const openAlarms = useMatchingOpenAlarms(filters);
   const selection = useAlarmSelection(openAlarms);
   const isOffline = useIsOffline();
   const [openedAlarm, setOpenedAlarm] = useState(null);
-  const [isFiltering, setIsFiltering] = useState(false);
   const linkedAlarmId = route.params?.alarmId;
 
   // A filter left from an earlier visit could hide a new alarm.
@@ -99,9 +67,9 @@ export function AlarmsScreen({ navigation, route }) {
         />
       ) : null}
       <RoundButton
-        icon="filter-variant"
-        label="Filter alarms"
-        onPress={() => setIsFiltering(true)}
+        icon={areFiltersShown ? 'filter-variant-remove' : 'filter-variant'}
+        label={areFiltersShown ? 'Remove filters' : 'Filter alarms'}
+        onPress={toggleFilters}
       />
     </>
   );
@@ -120,7 +88,6 @@ export function AlarmsScreen({ navigation, route }) {
       ) : (
         <ClearedAlarmList filters={filters} onOpenAlarm={setOpenedAlarm} />
       )}
-      {isFiltering ? <AlarmFilterSheet onClose={() => setIsFiltering(false)} /> : null}
       {openedAlarm ? (
         <AlarmSheet initialAlarm={openedAlarm} onClose={() => setOpenedAlarm(null)} />
       ) : null}
