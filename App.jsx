@@ -7,7 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { useAppearance } from './hooks/useAppearance';
+import { useChosenColorScheme } from './hooks/useAppearance';
 import { ServicesContext } from './hooks/useServices';
 import { useSession, useSessionLifecycle } from './hooks/useSession';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -21,7 +21,7 @@ SplashScreen.preventAutoHideAsync();
 export function App({ services }) {
   useSessionLifecycle(services);
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  const { colorScheme } = useAppearance();
+  const colorScheme = useChosenColorScheme();
   const { status } = useSession();
   const theme = THEMES[colorScheme];
   const isReady = (areFontsLoaded || fontError !== null) && status !== 'starting';

@@ -28,7 +28,7 @@ function createPhoneProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/phone/setupEnvironment.js'],
     transformIgnorePatterns: [
       `/node_modules/(?!${PHONE_PACKAGES}|${ES_MODULE_PACKAGES})`,
-      '\\.cjs(\\.js)?$',
+      '(?<!/lite/.*)\\.cjs(\\.js)?$',
     ],
   };
 }

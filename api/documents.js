@@ -9,6 +9,7 @@ import { decodeTimestamps } from '@mastwatch/functions/domain/timestamps';
 import {
   collection,
   doc,
+  getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   getFirestore,
@@ -111,4 +112,10 @@ export async function fetchDocuments(orgId, { maxCount = Infinity, ...querySpec 
     pageQuery = query(pageQuery, startAfter(page.docs.at(-1)));
   }
   return documents;
+}
+
+/** Counts the matching documents on the server, without reading them. */
+export async function countDocuments(orgId, querySpec) {
+  const snapshot = await applyTimeout(getCountFromServer(buildQuery(orgId, querySpec)));
+  return snapshot.data().count;
 }

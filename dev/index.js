@@ -1,4 +1,4 @@
-import { registerRootComponent } from 'expo';
+import { isRunningInExpoGo, registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { browserLocalPersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
@@ -15,8 +15,10 @@ function startPreview() {
 
 function startPhone() {
   const { startDeviceServices } = require('../services/deviceServices');
+  const { ExpoGoMapView } = require('./ExpoGoMapView');
   const [metroHost] = Constants.expoConfig.hostUri.split(':');
-  return startDeviceServices({ functionsUrl: connectEmulators(metroHost) });
+  const services = startDeviceServices({ functionsUrl: connectEmulators(metroHost) });
+  return isRunningInExpoGo() ? { ...services, MapView: ExpoGoMapView } : services;
 }
 
 const services = Platform.OS === 'web' ? startPreview() : startPhone();

@@ -20,9 +20,10 @@ const MESSAGES_BY_REASON = {
   already_member: 'You already belong to an organisation.',
   account_deleted: 'This account is being deleted.',
   recent_sign_in_required: 'Enter your password again to continue.',
+  group_deleted: 'That group has been deleted. Choose another.',
   asset_limit: `A site can have at most ${MAX_ASSETS_PER_SITE} assets.`,
   version_conflict:
-    'Someone else changed this while you were editing, so nothing was saved. Open it again to see their changes.',
+    'Someone else changed this while you were editing, so nothing was saved. Your edits are still here.',
 };
 
 const DUPLICATE_MESSAGES_BY_FIELD = {
@@ -80,4 +81,8 @@ export function getErrorMessage(error) {
 /** Whether error is a fault to report, as opposed to a refusal or a lost connection. */
 export function isUnexpectedError(error) {
   return getErrorMessage(error) === UNEXPECTED_MESSAGE;
+}
+
+export function isWrongCredentialsError(error) {
+  return getErrorMessage(error) === WRONG_CREDENTIALS_MESSAGE;
 }

@@ -5,13 +5,14 @@ function setAppearance(appearance) {
   usePreferencesStore.setState({ appearance });
 }
 
-/** appearance is the user's choice (dark, light or system); colorScheme is dark or light. */
+/** appearance is the user's choice: dark, light or system. */
 export function useAppearance() {
-  const appearance = usePreferencesStore((state) => state.appearance);
+  return { appearance: usePreferencesStore((state) => state.appearance), setAppearance };
+}
+
+/** Returns dark or light, from the user's choice and the phone's setting. */
+export function useChosenColorScheme() {
+  const { appearance } = useAppearance();
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
-  return {
-    appearance,
-    setAppearance,
-    colorScheme: appearance === 'system' ? systemScheme : appearance,
-  };
+  return appearance === 'system' ? systemScheme : appearance;
 }

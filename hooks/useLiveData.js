@@ -7,7 +7,7 @@ const FIRST_PAGE_SIZE = 25;
 
 /** Keeps its data while dataKey stays the same, also when subscribe changes or fails. */
 function useSubscription(dataKey, subscribe) {
-  const orgId = useSessionStore((state) => state.organisation.id);
+  const orgId = useSessionStore((state) => state.organisation?.id);
   const [state, setState] = useState({});
   const [attemptCount, setAttemptCount] = useState(0);
 

@@ -5,6 +5,7 @@ import { biometrics } from './biometrics';
 import { Calendar, CalendarDialog } from './Calendar';
 import { deleteExportedFiles, files } from './files';
 import { installGlobalErrorHandler } from './globalErrorHandler';
+import { GoogleMapView } from './GoogleMapView';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
 import { location } from './location';
@@ -28,6 +29,7 @@ export function startDeviceServices({ functionsUrl }) {
     haptics,
     keepAwake,
     location,
+    MapView: GoogleMapView,
     network,
     reportError,
     sharing,

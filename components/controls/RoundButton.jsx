@@ -8,10 +8,11 @@ const MAX_BADGE_COUNT = 99;
 const KINDS = {
   plain: { fill: 'surfaceRaised', icon: 'text' },
   primary: { fill: 'accent', icon: 'onAccent' },
+  overlay: { fill: 'background', icon: 'text' },
   hero: { fill: 'heroControl', icon: 'onHero' },
 };
 
-/** A round icon button. label is its accessible name; kind is plain, primary or hero. */
+/** A round icon button. label is its accessible name; kind is a key of KINDS. */
 export function RoundButton({
   icon,
   label,

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createSearchMatcher, normalizeSearchText } from '../../helpers/text';
@@ -7,8 +6,7 @@ import { CheckRow } from '../controls/ChoiceRows';
 import { SearchField } from '../controls/SearchField';
 import { AppText } from '../display/AppText';
 import { Sheet } from './Sheet';
-
-const MAX_UNVIRTUALIZED_COUNT = 12;
+import { isLongList, LONG_LIST_STYLE, SheetList } from './SheetList';
 
 function OptionRows({ options, value, onSelect, isLong }) {
   const renderOption = ({ value: optionValue, label, description, icon, color }) => (
@@ -22,28 +20,16 @@ function OptionRows({ options, value, onSelect, isLong }) {
       onChange={() => onSelect(optionValue)}
     />
   );
-  const getKey = (option) => String(option.value);
-
-  if (!isLong) {
-    return (
-      <View style={styles.rows}>
-        {options.map((option) => (
-          <View key={getKey(option)}>{renderOption(option)}</View>
-        ))}
-      </View>
-    );
-  }
+  const selectedIndex = options.findIndex((option) => option.value === value);
   return (
-    <View style={[styles.rows, styles.longList]}>
-      <FlashList
-        key={options.length}
-        data={options}
-        keyExtractor={getKey}
-        renderItem={({ item }) => renderOption(item)}
-        initialScrollIndex={Math.max(options.findIndex((option) => option.value === value) - 2, 0)}
-        keyboardShouldPersistTaps="handled"
-      />
-    </View>
+    <SheetList
+      key={options.length}
+      items={options}
+      getKey={(option) => String(option.value)}
+      renderRow={renderOption}
+      isLong={isLong}
+      initialScrollIndex={Math.max(selectedIndex - 2, 0)}
+    />
   );
 }
 
@@ -60,7 +46,7 @@ export function OptionSheet({
   ...sheetProps
 }) {
   const [query, setQuery] = useState('');
-  const isLong = Boolean(searchPlaceholder) || options.length > MAX_UNVIRTUALIZED_COUNT;
+  const isLong = Boolean(searchPlaceholder) || isLongList(options);
   const matchingOptions = useMemo(() => {
     if (!query) return options;
     const isMatch = createSearchMatcher(query);
@@ -87,7 +73,7 @@ export function OptionSheet({
           isLong={isLong}
         />
       ) : (
-        <View style={[styles.noOptions, isLong && styles.longList]}>
+        <View style={[styles.noOptions, isLong && LONG_LIST_STYLE]}>
           <AppText color="textMuted" align="center">
             {query ? `Nothing matches “${query}”.` : 'There is nothing to choose yet.'}
           </AppText>
@@ -98,7 +84,5 @@ export function OptionSheet({
 }
 
 const styles = StyleSheet.create({
-  rows: { marginHorizontal: -SPACE.lg },
-  longList: { height: 380, flexShrink: 1 },
   noOptions: { padding: SPACE.xl },
 });

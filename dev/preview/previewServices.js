@@ -6,6 +6,7 @@ import { location } from '../../services/location';
 import { reportError } from '../../services/reportError';
 import { sharing } from '../../services/sharing';
 import { PreviewCalendar } from './PreviewCalendar';
+import { PreviewMapView } from './PreviewMapView';
 
 const BIOMETRIC_TOKEN_KEY = 'preview.biometricToken';
 
@@ -65,6 +66,7 @@ export function createPreviewServices({ functionsUrl }) {
     haptics: { playImpact: asyncNoop, playSuccess: asyncNoop, playWarning: asyncNoop },
     keepAwake: { activate: asyncNoop, deactivate: asyncNoop },
     location,
+    MapView: PreviewMapView,
     network,
     reportError,
     sharing: { ...sharing, shareText: sharing.copyText },

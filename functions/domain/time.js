@@ -25,7 +25,7 @@ export function getDayStartMs(date, timeZone) {
 }
 
 export function addDays(date, dayCount) {
-  return moment.utc(date, DATE_FORMAT).add(dayCount, 'days').format(DATE_FORMAT);
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** Counts the dates from startDate to endDate, both inclusive. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { View } from 'react-native';
+import { useImperativeHandle } from 'react';
+import { Pressable, View } from 'react-native';
 
 /** A source of one changing value, which a test changes with setValue. */
 function createFakeSource(initialValue, { shouldEmitOnSubscribe }) {
@@ -41,6 +42,20 @@ function FakeCalendar(props) {
   return <View testID="calendar" {...props} />;
 }
 
+/** A test fires "loaded" and "regionChange" on the element whose testID is "map". */
+function FakeMapView({ ref, markers, ...props }) {
+  useImperativeHandle(ref, () => ({ moveToRegion: props.onRegionChange }));
+  return (
+    <View testID="map" {...props}>
+      {markers.map(({ key, label, content, onPress }) => (
+        <Pressable key={key} role="button" aria-label={label} onPress={onPress}>
+          {content}
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
 /** Returns fakes of every device service: an online phone in the foreground, without biometrics. */
 export function createFakeServices() {
   return {
@@ -59,6 +74,7 @@ export function createFakeServices() {
     },
     keepAwake: { activate: createAsyncMock(), deactivate: createAsyncMock() },
     location: { getCurrentPosition: createAsyncMock({ status: 'denied' }) },
+    MapView: FakeMapView,
     network: createFakeSource(true, { shouldEmitOnSubscribe: true }),
     reportError: createAsyncMock(),
     sharing: { shareText: createAsyncMock(), copyText: createAsyncMock() },
