@@ -10,10 +10,10 @@ export const DERIVED_SITE_FIELDS = ['storedStatus', 'sortKey', 'searchText'];
 export function prepareSite(document) {
   const { status, name, code, gatewayId } = document;
   return {
-    ...document,
     storedStatus: status,
     sortKey: createSortKey(`${name}\t${code}`),
     searchText: normalizeSearchText(`${name} ${code} ${gatewayId}`),
+    ...document,
   };
 }
 
