@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 /** Settings of this phone that outlast a sign-out. appearance is dark, light or system. */
 export const usePreferencesStore = create(
-  persist(() => ({ appearance: 'dark' }), {
+  persist(() => ({ appearance: 'dark', onDutyUserId: null }), {
     name: 'mastwatch.preferences',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),

@@ -1,4 +1,5 @@
 /** The icon and colour token of each domain value, so that it looks the same on every screen. */
+import { SEVERITY_LABELS } from '@mastwatch/functions/domain/alarms/alarmTypes';
 
 export const SITE_STATUS_SYMBOLS = {
   online: { label: 'Online', icon: 'check-circle', color: 'online' },
@@ -7,9 +8,9 @@ export const SITE_STATUS_SYMBOLS = {
 };
 
 export const SEVERITY_SYMBOLS = {
-  critical: { label: 'Critical', icon: 'alert-octagon', color: 'critical' },
-  major: { label: 'Major', icon: 'alert', color: 'major' },
-  minor: { label: 'Minor', icon: 'alert-circle', color: 'minor' },
+  critical: { label: SEVERITY_LABELS.critical, icon: 'alert-octagon', color: 'critical' },
+  major: { label: SEVERITY_LABELS.major, icon: 'alert', color: 'major' },
+  minor: { label: SEVERITY_LABELS.minor, icon: 'alert-circle', color: 'minor' },
 };
 
 export const POWER_SOURCE_SYMBOLS = {
