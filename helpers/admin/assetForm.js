@@ -1,7 +1,8 @@
 import { ASSET_TYPES, DEFAULT_NOMINAL_VOLTAGE_V } from '@mastwatch/functions/domain/assetTypes';
 import { listActionNames } from '@mastwatch/functions/domain/commands/actions';
-import { ASSET_FIELDS } from '@mastwatch/functions/domain/schemas/asset';
-import { pick } from 'es-toolkit';
+import { getPointDefinition } from '@mastwatch/functions/domain/points';
+import { maxBy, pick } from 'es-toolkit';
+import { listRejectedPoints } from './gatewayStatus';
 
 const TYPE_SETTING_FIELDS = [
   'type',
@@ -36,12 +37,21 @@ export function getCopiedSettings(asset) {
   return { ...getTypeSettings(asset), make: asset.make, model: asset.model };
 }
 
-/** Returns the form's values for asset, or for a new asset with serial when asset is null. */
-export function getAssetFormValues(asset, serial = '') {
-  if (asset) return pick(asset, ASSET_FIELDS);
+/** Returns the type that has most of the points sent with serial; the first type without any. */
+function guessAssetType(rejectedPoints, serial) {
+  const sentPoints = listRejectedPoints(rejectedPoints, serial);
+  return maxBy(
+    Object.keys(ASSET_TYPES),
+    (type) => sentPoints.filter(({ point }) => getPointDefinition(type, point)).length,
+  );
+}
+
+/** Returns the values that the form of a new asset starts with. */
+export function createAssetDraft({ serial = '', rejectedPoints = [] }) {
+  const type = guessAssetType(rejectedPoints, serial);
   return {
-    ...createTypeSettings('generator'),
-    name: ASSET_TYPES.generator.label,
+    ...createTypeSettings(type),
+    name: ASSET_TYPES[type].label,
     serial,
     make: '',
     model: '',

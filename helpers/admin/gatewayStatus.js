@@ -1,7 +1,7 @@
 import { getPointDefinition } from '@mastwatch/functions/domain/points';
 import { findAssetBySerial } from '@mastwatch/functions/domain/siteAssets';
 import { getComparisonKey } from '@mastwatch/functions/domain/text';
-import { DAY_MS } from '@mastwatch/functions/domain/time';
+import { DAY_MS, MINUTE_MS } from '@mastwatch/functions/domain/time';
 import { formatCount } from '../formatNumbers';
 import { formatDuration } from '../formatTimes';
 import { joinDetails } from '../text';
@@ -17,7 +17,7 @@ export function getGatewayStatus(site, readings) {
 
 /** offsetMs is what the server adds to the gateway's times. */
 export function describeClockOffset(offsetMs) {
-  const magnitudeMs = Math.abs(offsetMs);
+  const magnitudeMs = Math.round(Math.abs(offsetMs) / MINUTE_MS) * MINUTE_MS;
   const duration =
     magnitudeMs >= YEAR_MS
       ? formatCount(Math.round(magnitudeMs / YEAR_MS), 'year')
@@ -46,6 +46,12 @@ export function findWrongGatewayId({ sources, site, readings }) {
       getSourceStatus(candidate, { site, assets: [] }) === 'unknownGateway',
   );
   return source?.gatewayId ?? null;
+}
+
+/** Lists the entries of a site's rejectedPoints that were sent with serial. */
+export function listRejectedPoints(rejectedPoints, serial) {
+  const serialKey = getComparisonKey(serial);
+  return rejectedPoints.filter(({ assetSerial }) => getComparisonKey(assetSerial) === serialKey);
 }
 
 /** Names a rejected point by its asset and reading where they are known, otherwise as it was sent. */

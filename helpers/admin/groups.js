@@ -1,6 +1,6 @@
 import { UNGROUPED_NAME } from '@mastwatch/functions/domain/schemas/group';
 
-/** Lists the places for a site as picker options, where the value null is Ungrouped. */
+/** Lists groups as picker options, followed by Ungrouped with the value null. */
 export function listGroupOptions(groups) {
   return [
     ...groups.map(({ id, name }) => ({ value: id, label: name })),

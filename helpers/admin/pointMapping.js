@@ -11,6 +11,7 @@ import { getComparisonKey, parseNumberText } from '@mastwatch/functions/domain/t
 import { round, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { formatQuantity } from '../formatNumbers';
+import { listRejectedPoints } from './gatewayStatus';
 
 const EXAMPLE_DEVICE_VALUE = 100;
 
@@ -39,9 +40,9 @@ export function getMappingFormValues(entry, assetType) {
 /** Returns {valueMap}, or {issue} for the first text that is invalid. */
 function parseDeviceValues(deviceValues, { stateLabels }) {
   const valueMap = {};
-  for (const state of stateLabels.keys()) {
+  for (const [state, listText] of deviceValues.slice(0, stateLabels.length).entries()) {
     const field = `deviceValues.${state}`;
-    for (const text of deviceValues[state].match(/[^\s,;]+/g) ?? []) {
+    for (const text of listText.match(/[^\s,;]+/g) ?? []) {
       const value = parseNumberText(text);
       if (!Number.isFinite(value)) {
         return { issue: { field, userMessage: `“${text}” isn’t a number.` } };
@@ -113,9 +114,8 @@ export function describeExample({ scale, offset }, { unit }) {
 /** Lists the unknown point names that the gateway has sent for serial and that pointMap lacks. */
 export function listUnmappedPoints({ rejectedPoints, serial, pointMap }) {
   const mappedKeys = pointMap.map(({ sourcePoint }) => getComparisonKey(sourcePoint));
-  const points = rejectedPoints
+  const points = listRejectedPoints(rejectedPoints, serial)
     .filter(({ reason }) => reason === 'unknown_point')
-    .filter(({ assetSerial }) => getComparisonKey(assetSerial) === getComparisonKey(serial))
     .map(({ point }) => point)
     .filter((point) => !mappedKeys.includes(getComparisonKey(point)));
   return uniqBy(points, getComparisonKey);

@@ -19,9 +19,9 @@ function quoteForShell(text) {
  */
 export function buildSampleRequest({ endpointUrl, gatewayId, gatewayKey, asset }) {
   const points = asset ? [{ assetSerial: asset.serial, ...SAMPLE_POINTS[asset.type] }] : [];
-  const bodyStart = `{\n  "gatewayId": ${JSON.stringify(gatewayId)},\n  "ts": "`;
-  const pointsJson = JSON.stringify(points, null, 2).replaceAll('\n', '\n  ');
-  const bodyEnd = `",\n  "points": ${pointsJson}\n}`;
+  const bodyStart = `{\n    "gatewayId": ${JSON.stringify(gatewayId)},\n    "ts": "`;
+  const pointsJson = JSON.stringify(points, null, 2).replaceAll('\n', '\n    ');
+  const bodyEnd = `",\n    "points": ${pointsJson}\n  }`;
   return [
     'NOW=$(date -u +%FT%TZ)',
     `curl ${endpointUrl} \\`,

@@ -8,13 +8,15 @@ export function useGatewayKey(siteId) {
   const [copiedKey, setCopiedKey] = useState(null);
 
   async function issueKey() {
+    // A call whose response is lost has still revoked the key on screen.
+    setGatewayKey(null);
     const { keys } = await issueGatewayKeys({ siteIds: [siteId] });
     setGatewayKey(keys[0].gatewayKey);
   }
 
   return {
     gatewayKey,
-    hasUncopiedKey: gatewayKey !== copiedKey,
+    hasUncopiedKey: gatewayKey !== null && gatewayKey !== copiedKey,
     issueKey,
     markKeyCopied: () => setCopiedKey(gatewayKey),
   };

@@ -1,9 +1,11 @@
 import { MINUTE_MS } from '@mastwatch/functions/domain/time';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/display/AppText';
 import { IconTile } from '../../components/display/IconTile';
 import { Column, Row } from '../../components/layout/Stack';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useCallable } from '../../hooks/useAction';
+import { SPACE } from '../../theme/tokens';
 
 /** A deletion also updates every record that refers to the deleted one. */
 const CALL_OPTIONS = { timeoutMs: MINUTE_MS };
@@ -35,8 +37,19 @@ export function DeletionSheet({ name, functionName, data, deletedText, keptText,
       successMessage={`${name} deleted`}
       onConfirm={() => deleteRecord(data)}
     >
-      <Consequence icon="delete-outline" color="critical" title="What goes" message={deletedText} />
-      <Consequence icon="archive-outline" color="online" title="What stays" message={keptText} />
+      <Column gap="lg" style={styles.consequences}>
+        <Consequence
+          icon="delete-outline"
+          color="critical"
+          title="What goes"
+          message={deletedText}
+        />
+        <Consequence icon="archive-outline" color="online" title="What stays" message={keptText} />
+      </Column>
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  consequences: { paddingBottom: SPACE.sm },
+});

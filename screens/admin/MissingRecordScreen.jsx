@@ -2,7 +2,7 @@ import { Screen } from '../../components/layout/Screen';
 import { QueryState } from '../../components/states/QueryState';
 import { DeletedState } from '../../components/states/StateViews';
 
-/** Stands in for a screen whose record query is still loading, or has not found. */
+/** Shows the state of query until it has data, then that the screen's record does not exist. */
 export function MissingRecordScreen({ query, noun, ...screenProps }) {
   return (
     <Screen {...screenProps}>

@@ -1,6 +1,7 @@
+import { createAssetDraft } from '../../../helpers/admin/assetForm';
 import { useDeletion } from '../../../hooks/admin/useDeletion';
 import { useFleetQuery, useSite } from '../../../hooks/useFleet';
-import { useSiteAssets } from '../../../hooks/useSiteData';
+import { useSiteAssets, useSiteReadings } from '../../../hooks/useSiteData';
 import { MissingRecordScreen } from '../MissingRecordScreen';
 import { AssetForm } from './AssetForm';
 
@@ -9,6 +10,7 @@ export function AssetEditScreen({ route }) {
   const fleetQuery = useFleetQuery();
   const site = useSite(siteId);
   const assetsQuery = useSiteAssets(siteId);
+  const readingsQuery = useSiteReadings(siteId);
   const liveAsset = assetsQuery.data?.find(({ id }) => id === assetId);
   const { record: asset, ...deletion } = useDeletion(liveAsset);
   const title = assetId ? 'Edit asset' : 'New asset';
@@ -18,5 +20,9 @@ export function AssetEditScreen({ route }) {
   if (assetId && !asset) {
     return <MissingRecordScreen kind="close" title={title} query={assetsQuery} noun="asset" />;
   }
-  return <AssetForm title={title} site={site} asset={asset} serial={serial} deletion={deletion} />;
+  if (serial && !readingsQuery.hasData) {
+    return <MissingRecordScreen kind="close" title={title} query={readingsQuery} />;
+  }
+  const draft = createAssetDraft({ serial, rejectedPoints: readingsQuery.data?.rejectedPoints });
+  return <AssetForm title={title} site={site} asset={asset} draft={draft} deletion={deletion} />;
 }

@@ -1,11 +1,11 @@
-import { assetSchema } from '@mastwatch/functions/domain/schemas/asset';
+import { ASSET_FIELDS, assetSchema } from '@mastwatch/functions/domain/schemas/asset';
 import { useNavigation } from '@react-navigation/native';
+import { pick } from 'es-toolkit';
 import { DateField } from '../../../components/fields/DateField';
 import { FieldRow } from '../../../components/fields/FieldFrame';
 import { TextField } from '../../../components/fields/TextField';
 import { FormScreen } from '../../../components/layout/FormScreen';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
-import { getAssetFormValues } from '../../../helpers/admin/assetForm';
 import { useRecordForm } from '../../../hooks/admin/useRecordForm';
 import { DeleteButton } from '../DeleteButton';
 import { DeletionSheet } from '../DeletionSheet';
@@ -16,15 +16,15 @@ import { PointMapSection } from './PointMapSection';
 import { RatingSection } from './RatingSection';
 import { TypeSection } from './TypeSection';
 
-/** Edits asset, or creates one at site, starting from serial, when asset is null. */
-export function AssetForm({ title, site, asset, serial, deletion }) {
+/** Edits asset, or creates one at site, starting from draft, when asset is null. */
+export function AssetForm({ title, site, asset, draft, deletion }) {
   const navigation = useNavigation();
   const form = useRecordForm({
     functionName: 'saveAsset',
     ids: { siteId: site.id, assetId: asset?.id },
     record: asset,
     schema: assetSchema,
-    getFormValues: (record) => getAssetFormValues(record, serial),
+    getFormValues: (record) => pick(record ?? draft, ASSET_FIELDS),
     successMessage: 'Asset saved',
     onSuccess: () => navigation.goBack(),
   });

@@ -1,11 +1,7 @@
-import { ASSET_TYPES } from '@mastwatch/functions/domain/assetTypes';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { Chip } from '../../../components/controls/Chip';
 import { Notice } from '../../../components/display/Notice';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
-import { Row } from '../../../components/layout/Stack';
 import { SitePickerSheet } from '../../../components/sheets/SitePickerSheet';
 import {
   createTypeSettings,
@@ -14,8 +10,8 @@ import {
   getTypeSettings,
 } from '../../../helpers/admin/assetForm';
 import { useShowToast } from '../../../hooks/useToast';
-import { ASSET_TYPE_SYMBOLS } from '../../../theme/symbols';
 import { AssetPickerSheet } from './AssetPickerSheet';
+import { TypeGrid } from './TypeGrid';
 
 /** Chooses the asset's type, directly or by copying another asset. asset is the stored one or null. */
 export function TypeSection({ form, asset }) {
@@ -51,19 +47,7 @@ export function TypeSection({ form, asset }) {
           onPress: () => setIsChoosingSite(true),
         }}
       />
-      <Row role="radiogroup" gap="sm" isWrapping style={styles.chips}>
-        {Object.entries(ASSET_TYPES).map(([type, { label }]) => (
-          <Chip
-            key={type}
-            role="radio"
-            aria-checked={type === selectedType}
-            label={label}
-            icon={ASSET_TYPE_SYMBOLS[type].icon}
-            isSelected={type === selectedType}
-            onPress={() => selectType(type)}
-          />
-        ))}
-      </Row>
+      <TypeGrid selectedType={selectedType} onSelect={selectType} />
       {asset && asset.type !== selectedType ? (
         <Notice message="Saving a new type discards this asset’s readings and clears its open alarms." />
       ) : null}
@@ -78,7 +62,7 @@ export function TypeSection({ form, asset }) {
         <AssetPickerSheet
           siteId={sourceSiteId}
           title="Copy which asset?"
-          subtitle="Copies its type, make, model, rating, commands and point map."
+          subtitle="Copies all but its name, serial and install date."
           onSelect={copySettings}
           onClose={() => setSourceSiteId(null)}
         />
@@ -86,7 +70,3 @@ export function TypeSection({ form, asset }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

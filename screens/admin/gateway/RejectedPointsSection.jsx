@@ -6,7 +6,6 @@ import { ListSection } from '../../../components/layout/ListSection';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { describeRejectedPoint } from '../../../helpers/admin/gatewayStatus';
 import { formatAge } from '../../../helpers/formatTimes';
-import { joinDetails } from '../../../helpers/text';
 import { useDataClock } from '../../../hooks/useClock';
 import { useIsOffline } from '../../../hooks/useConnection';
 import { Hint } from '../Hint';
@@ -25,7 +24,7 @@ function RejectedPointRow({ siteId, rejectedPoint, assets }) {
       icon="close-circle-outline"
       iconColor="major"
       title={describeRejectedPoint(rejectedPoint, asset)}
-      subtitle={joinDetails(REJECTION_REASONS[reason], formatAge(receivedAt, nowMs))}
+      subtitle={`${REJECTION_REASONS[reason]}\nLast sent ${formatAge(receivedAt, nowMs)}`}
       onPress={serial && !isOffline ? openAsset : undefined}
     />
   );

@@ -12,7 +12,7 @@ import { SUMMARY_ICON_SIZE, SummaryCard } from '../SummaryCard';
 const RIPPLE = {
   animationName: {
     from: { opacity: 0.8, transform: [{ scale: 1 }] },
-    to: { opacity: 0, transform: [{ scale: 1.4 }] },
+    to: { opacity: 0, transform: [{ scale: 1.3 }] },
   },
   animationDuration: 1600,
   animationIterationCount: 'infinite',

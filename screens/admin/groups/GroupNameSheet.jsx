@@ -1,6 +1,6 @@
 import { groupSchema } from '@mastwatch/functions/domain/schemas/group';
 import { TextField } from '../../../components/fields/TextField';
-import { Sheet } from '../../../components/sheets/Sheet';
+import { FormSheet } from '../../../components/sheets/FormSheet';
 import { useRecordForm } from '../../../hooks/admin/useRecordForm';
 import { SaveButton } from '../SaveButton';
 
@@ -19,12 +19,8 @@ export function GroupNameSheet({ group = null, onSaved, onClose, children }) {
     },
   });
 
-  function closeUnlessSaving() {
-    if (!form.isSaving) onClose();
-  }
-
   return (
-    <Sheet title={group ? 'Edit group' : 'New group'} onClose={closeUnlessSaving}>
+    <FormSheet form={form} title={group ? 'Edit group' : 'New group'} onClose={onClose}>
       <TextField
         form={form}
         name="name"
@@ -35,6 +31,6 @@ export function GroupNameSheet({ group = null, onSaved, onClose, children }) {
       />
       <SaveButton form={form} label={group ? 'Save group' : 'Create group'} />
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }

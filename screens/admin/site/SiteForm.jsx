@@ -90,8 +90,8 @@ export function SiteForm({ site, deletion }) {
         label="Gateway ID"
         hint={
           site
-            ? 'The gateway sends this ID with every message. Changing it keeps the key.'
-            : 'Printed on the gateway’s label. You’ll get its key after saving.'
+            ? 'Sent with every message. Changing it keeps the key.'
+            : 'On the gateway’s label. You’ll get its key after saving.'
         }
         returnKeyType="done"
         {...IDENTIFIER_INPUT_PROPS}

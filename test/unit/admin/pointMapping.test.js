@@ -33,6 +33,7 @@ describe('the mapping form', () => {
     [['0', 'run', '', '', ''], 'deviceValues.1', '“run” isn’t a number.'],
     [['0', '3', '3', '', ''], 'deviceValues.2', '3 already means Running.'],
     [['', '', '', '', ''], 'deviceValues.0', 'Enter a value for at least one state.'],
+    [[], 'deviceValues.0', 'Enter a value for at least one state.'],
   ])('refuses the device values %j at %s', (deviceValues, field, userMessage) => {
     expect(submitMapping(STATE_ENTRY, { deviceValues }).error).toMatchObject({
       field,
