@@ -33,7 +33,7 @@ export function describeNewAlarms(alarms, sitesById) {
 /** Returns the {cause, message} of an on-duty phone's sound, or null when it is silent. */
 export function describeDutyAlert({ isConnectionLost, criticalCount }) {
   if (isConnectionLost) {
-    return { cause: 'connection', message: 'Connection lost, so new alarms can’t arrive' };
+    return { cause: 'connection', message: 'Connection lost: new alarms can’t reach this phone' };
   }
   if (criticalCount === 0) return null;
   return {

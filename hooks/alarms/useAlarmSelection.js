@@ -1,6 +1,7 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { canAcknowledgeAlarm } from '../../helpers/alarms/selectAlarms';
 import { useSitesById } from '../useFleet';
+import { useSelection } from '../useSelection';
 import { useMember } from '../useSession';
 
 /**
@@ -10,31 +11,22 @@ import { useMember } from '../useSession';
 export function useAlarmSelection(alarms) {
   const member = useMember();
   const sitesById = useSitesById();
-  const [checkedIds, setCheckedIds] = useState(null);
+  const { selectedIds, toggleId, selectIds, endSelection } = useSelection();
   const selectableAlarms = useMemo(
     () => alarms.filter((alarm) => canAcknowledgeAlarm(member, alarm, sitesById.get(alarm.siteId))),
     [alarms, member, sitesById],
   );
-  const isSelected = (alarm) => checkedIds?.has(alarm.id) ?? false;
-
-  function toggleAlarm({ id }) {
-    setCheckedIds((previousIds) => {
-      const ids = new Set(previousIds);
-      if (ids.has(id)) ids.delete(id);
-      else ids.add(id);
-      return ids;
-    });
-  }
+  const isSelected = (alarm) => selectedIds?.has(alarm.id) ?? false;
 
   return {
-    isActive: checkedIds !== null,
+    isActive: selectedIds !== null,
     selectableCount: selectableAlarms.length,
     selectedAlarms: selectableAlarms.filter(isSelected),
     isSelectable: (alarm) => selectableAlarms.includes(alarm),
     isSelected,
-    toggleAlarm,
-    selectAll: () => setCheckedIds(new Set(selectableAlarms.map(({ id }) => id))),
-    selectNone: () => setCheckedIds(new Set()),
-    endSelection: () => setCheckedIds(null),
+    toggleAlarm: (alarm) => toggleId(alarm.id),
+    selectAll: () => selectIds(selectableAlarms.map(({ id }) => id)),
+    selectNone: () => selectIds([]),
+    endSelection,
   };
 }

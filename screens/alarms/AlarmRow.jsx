@@ -24,9 +24,9 @@ import { AlarmSheet } from './AlarmSheet';
 
 function StatusLine({ icon, text }) {
   return (
-    <Row gap="xs">
-      <Icon name={icon} color="online" size={15} />
-      <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.fill}>
+    <Row gap="xs" align="flex-start">
+      <Icon name={icon} color="online" size={15} style={styles.statusIcon} />
+      <AppText variant="caption" color="textMuted" style={styles.fill}>
         {text}
       </AppText>
     </Row>
@@ -59,7 +59,13 @@ function AlarmSummary({ alarm }) {
           {joinDetails(getAlarmSiteName(alarm, site), getAlarmSource(alarm))}
         </AppText>
         {alarm.isOpen ? (
-          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            align="right"
+            maxFontSizeMultiplier={1.3}
+            style={styles.age}
+          >
             {ageText}
           </AppText>
         ) : null}
@@ -103,4 +109,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   fill: { flex: 1 },
+  age: { minWidth: SPACE.xxl },
+  statusIcon: { marginTop: SPACE.xxs },
 });

@@ -6,6 +6,7 @@ import { AppText } from '../../components/display/AppText';
 import { Badge } from '../../components/display/Badge';
 import { Notice } from '../../components/display/Notice';
 import { Row } from '../../components/layout/Stack';
+import { FormSheet } from '../../components/sheets/FormSheet';
 import {
   describeAlarmCause,
   describeClearance,
@@ -26,7 +27,7 @@ import { useLiveDocument } from '../../hooks/useLiveData';
 import { useMember, useOrganisation } from '../../hooks/useSession';
 import { useSiteAssets } from '../../hooks/useSiteData';
 import { SEVERITY_SYMBOLS } from '../../theme/symbols';
-import { AcknowledgementSheet } from './AcknowledgementSheet';
+import { AcknowledgementFields } from './AcknowledgementFields';
 import { AlarmIcon } from './AlarmIcon';
 
 function AlarmStatus({ alarm, clock }) {
@@ -79,6 +80,9 @@ export function AlarmSheet({ initialAlarm, onClose }) {
   const site = useSite(alarm.siteId);
   const asset = useSiteAssets(site?.id).data?.find(({ id }) => id === alarm.assetId);
   const form = useAcknowledgementForm([alarm], onClose);
+  const canAcknowledge = canAcknowledgeAlarm(member, alarm, site);
+  // A typed note stays on screen when someone else acknowledges first.
+  const hasForm = canAcknowledge || form.hasUnsavedChanges;
   const canOpenSite = site !== null && route.params?.siteId !== site.id;
 
   // A sheet with a typed note stays open behind the site, so the note is there on return.
@@ -88,12 +92,11 @@ export function AlarmSheet({ initialAlarm, onClose }) {
   }
 
   return (
-    <AcknowledgementSheet
+    <FormSheet
       title={formatAlarmHeadline(alarm, site)}
       subtitle={describeAlarmCause(alarm, { organisation, asset, clock })}
       leading={<AlarmIcon alarm={alarm} />}
-      form={canAcknowledgeAlarm(member, alarm, site) ? form : null}
-      footer={canOpenSite ? <TextButton label="Open site" onPress={openSite} /> : null}
+      form={form}
       onClose={onClose}
     >
       <AlarmStatus alarm={alarm} clock={clock} />
@@ -105,7 +108,9 @@ export function AlarmSheet({ initialAlarm, onClose }) {
           message={site.maintenanceLock.reason}
         />
       ) : null}
-    </AcknowledgementSheet>
+      {hasForm ? <AcknowledgementFields form={form} isDisabled={!canAcknowledge} /> : null}
+      {canOpenSite ? <TextButton label="Open site" onPress={openSite} /> : null}
+    </FormSheet>
   );
 }
 

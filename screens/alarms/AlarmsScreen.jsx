@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { RoundButton } from '../../components/controls/RoundButton';
 import { TextButton } from '../../components/controls/TextButton';
@@ -49,7 +48,6 @@ export function AlarmsScreen({ navigation, route }) {
 
   // A filter left from an earlier visit could hide a new alarm.
   useEffect(() => resetView, [resetView]);
-  usePreventRemove(selection.isActive, selection.endSelection);
 
   function changeTab(nextTab) {
     selection.endSelection();

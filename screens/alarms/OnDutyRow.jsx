@@ -5,8 +5,8 @@ import { useDuty } from '../../hooks/alarms/useDuty';
 export function OnDutyRow() {
   const { isOnDuty, setIsOnDuty, dutyAlert } = useDuty();
   const hint = isOnDuty
-    ? 'Keep Mastwatch open: it can’t sound from the background'
-    : 'Stay awake and sound for critical alarms or a lost connection';
+    ? 'Sounds only while Mastwatch is on screen'
+    : 'Keeps the screen on and sounds critical alarms';
   return (
     <SwitchRow
       aria-label="On duty"

@@ -2,11 +2,12 @@ import { ALARM_TYPES } from '@mastwatch/functions/domain/alarms/alarmTypes';
 import { countBy } from 'es-toolkit';
 import { useState } from 'react';
 import { Button } from '../../components/controls/Button';
+import { FormSheet } from '../../components/sheets/FormSheet';
 import { formatCount, formatNumber } from '../../helpers/formatNumbers';
 import { joinDetails } from '../../helpers/text';
 import { useAcknowledgementForm } from '../../hooks/alarms/useAcknowledgementForm';
 import { useIsOffline } from '../../hooks/useConnection';
-import { AcknowledgementSheet } from './AcknowledgementSheet';
+import { AcknowledgementFields } from './AcknowledgementFields';
 
 function formatActionLabel(alarms) {
   return alarms.length > 0 ? `Acknowledge ${formatCount(alarms.length, 'alarm')}` : 'Acknowledge';
@@ -16,14 +17,16 @@ function SelectionSheet({ alarms, onAcknowledged, onClose }) {
   const form = useAcknowledgementForm(alarms, onAcknowledged);
   const typeCounts = Object.entries(countBy(alarms, ({ type }) => ALARM_TYPES[type].label));
   return (
-    <AcknowledgementSheet
+    <FormSheet
       title={formatActionLabel(alarms)}
       subtitle={joinDetails(
-        ...typeCounts.map(([label, count]) => `${label}\u00A0${formatNumber(count)}`),
+        ...typeCounts.map(([label, count]) => `${formatNumber(count)}\u00A0×\u00A0${label}`),
       )}
       form={form}
       onClose={onClose}
-    />
+    >
+      <AcknowledgementFields form={form} />
+    </FormSheet>
   );
 }
 

@@ -1,9 +1,12 @@
 import { MINUTE_MS } from '@mastwatch/functions/domain/time';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { useDutyEffects } from '../../hooks/alarms/useDuty';
+import { ServicesContext } from '../../hooks/useServices';
 import { readAlarms } from '../backend/telemetry/siteDocuments';
 import { createAdmin, createEquippedSite, createGroup, createMember } from '../support/fixtures';
 import { choosePickerOption, fillFields, pressControl, renderApp } from '../support/phone/app';
+import { createFakeServices } from '../support/phone/fakeServices';
 
 const ALARMS_URL = 'mastwatch://alarms';
 const LOW_FUEL = { 'DG-1': { fuel_pct: 18.5 } };
@@ -150,6 +153,22 @@ describe('On duty', () => {
     await pressControl('On duty', 'switch');
 
     expect(alarmSound.play).toHaveBeenCalled();
+  });
+
+  test('repeats the sound every 5 seconds until the alert ends', () => {
+    jest.useFakeTimers();
+    const services = createFakeServices();
+    const { rerender } = renderHook(useDutyEffects, {
+      initialProps: { isOnDuty: true, dutyAlert: { cause: 'alarms' } },
+      wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    });
+
+    jest.advanceTimersByTime(10_000);
+    rerender({ isOnDuty: true, dutyAlert: null });
+    jest.advanceTimersByTime(10_000);
+    jest.useRealTimers();
+
+    expect(services.alarmSound.play).toHaveBeenCalledTimes(3);
   });
 
   test('sounds and says why when the connection is lost', async () => {

@@ -101,7 +101,7 @@ test('acknowledging one alarm', async ({ page }) => {
   await fillFields(page, { Note: 'Tanker booked for tomorrow 08:00' });
   await captureWithText(page, /clears at 25%/, 'sheet');
   await dismissSheet(page);
-  await captureWithText(page, 'Discard your note?', 'discard');
+  await captureWithText(page, 'Discard your changes?', 'discard');
   await pressControl(page, 'Keep editing');
 
   const heldRoutes = [];
