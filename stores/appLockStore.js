@@ -68,8 +68,9 @@ export function startAppLock({ appState, biometrics, reportError }) {
     refreshBiometricKind();
   }
 
-  function handleSessionChange({ user }, { user: previousUser }) {
-    if (!previousUser || user?.uid === previousUser.uid) return;
+  function handleSessionChange({ status, user }, { user: previousUser }) {
+    // The session returns to "starting" when the app unmounts, which is not a sign-out.
+    if (status === 'starting' || !previousUser || user?.uid === previousUser.uid) return;
     useAppLockStore.setState({ status: 'unlocked', isEnabled: false });
     biometrics.deleteToken().catch(handleError);
   }

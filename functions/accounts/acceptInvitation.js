@@ -57,7 +57,7 @@ export const acceptInvitation = defineUserCallable(
       writeAuditEntry(transaction, {
         member,
         action: 'acceptInvitation',
-        targetName: displayName,
+        targetName: member.email,
         newValues: pickAccessValues(member),
         nowMs,
       });

@@ -27,7 +27,7 @@ export function InviteUserScreen({ route }) {
       <EmailField
         form={form}
         autoComplete="off"
-        hint="You’ll get a code to pass on, which works only for this address."
+        hint="You’ll get a code for this address to pass on."
         returnKeyType="done"
       />
       <AccessFields form={form} />

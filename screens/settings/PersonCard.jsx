@@ -3,7 +3,6 @@ import { AppText } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Stack';
-import { joinDetails } from '../../helpers/text';
 import { Avatar } from './Avatar';
 
 export function PersonCard({ member, ...cardProps }) {
@@ -14,7 +13,10 @@ export function PersonCard({ member, ...cardProps }) {
         <Column gap="xxs" isFlexible>
           <AppText variant="heading">{member.displayName}</AppText>
           <AppText variant="caption" color="textMuted">
-            {joinDetails(member.email, ROLE_LABELS[member.role])}
+            {member.email}
+          </AppText>
+          <AppText variant="captionStrong" color="accentText">
+            {ROLE_LABELS[member.role]}
           </AppText>
         </Column>
         {cardProps.onPress ? <Icon name="chevron-right" color="textMuted" /> : null}
