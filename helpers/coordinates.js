@@ -25,7 +25,7 @@ function getSign(prefix, suffix, axis) {
  * axis is lat or lng. Returns null for any other text; the range is not checked.
  */
 export function parseCoordinate(text, axis) {
-  const decimalDegrees = parseNumberText(text);
+  const decimalDegrees = parseNumberText(text.normalize('NFKC'));
   if (!Number.isNaN(decimalDegrees)) return decimalDegrees;
 
   const match = ANGLE_PATTERN.exec(text.trim().toUpperCase());

@@ -22,7 +22,7 @@ const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|ERR
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d\d$/;
 const TOTALS_ROW_PATTERN = /^(grand |sub-?)?totals?:?( [\d\s.,-]*)?$/i;
 const SHIFTED_CELLS_REASON =
-  'This row has more cells than there are columns. Put quotation marks around any value that holds the separator.';
+  'This row has more cells than there are columns. Remove the extra separator, or put quotation marks around the value that holds it.';
 
 function listMatchedFields(fields, columnIndexes) {
   return fields.filter((field) => field.key in columnIndexes);
@@ -106,14 +106,6 @@ function convertCells(row, cellConverters) {
   return { values, reason: null };
 }
 
-/** Some programs end every data row with a delimiter, so only a row wider than the rest counts. */
-function createShiftDetector({ headers, rows }) {
-  const minCellCount = rows.reduce((count, row) => Math.min(count, row.cells.length), Infinity);
-  return ({ cells }) =>
-    cells.length > headers.length &&
-    (cells.length > minCellCount || cells.slice(headers.length).join('').trim() !== '');
-}
-
 /** A totals row has its label and nothing but figures. */
 function isTotalsRow({ cells }) {
   return TOTALS_ROW_PATTERN.test(cells.join(' ').trim());
@@ -127,10 +119,11 @@ export function createRowConverter({ fields, ...options }) {
   const cellConverters = listMatchedFields(fields, options.columnIndexes).map((field) =>
     createCellConverter(field, options),
   );
-  const hasShiftedCells = createShiftDetector(options.table);
+  const columnCount = options.table.headers.length;
 
   return (row) => {
-    if (hasShiftedCells(row)) return { values: {}, reason: SHIFTED_CELLS_REASON };
+    // Even an empty extra cell may mean that an unquoted delimiter has shifted the others.
+    if (row.cells.length > columnCount) return { values: {}, reason: SHIFTED_CELLS_REASON };
     if (isTotalsRow(row)) return { values: {}, reason: 'This is a totals row.' };
     return convertCells(row, cellConverters);
   };

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@mastwatch/functions/domain/time';
+import { memoize } from 'es-toolkit';
 import moment from 'moment-timezone';
 import Papa from 'papaparse';
 import { FORMULA_PATTERN, NON_NUMERIC_FORMULA_PATTERN } from './formulaEscape';
@@ -29,8 +31,13 @@ export function formatSourceRows(rows, delimiter) {
   return formatRows(rows, { escapeFormulae: NON_NUMERIC_FORMULA_PATTERN, delimiter });
 }
 
+const formatUtcOffset = memoize((offsetMin) => moment.utc(0).utcOffset(offsetMin).format('Z'));
+
 /** Returns timeMs as ISO 8601 with the UTC offset of timeZone, or null when timeMs is missing. */
 export function formatCsvTime(timeMs, timeZone) {
   if (timeMs === null || timeMs === undefined) return null;
-  return moment.tz(timeMs, timeZone).format('YYYY-MM-DD[T]HH:mm:ssZ');
+  // Creating a moment for each cell takes seconds in a large export.
+  const offsetMin = -moment.tz.zone(timeZone).utcOffset(timeMs);
+  const localTime = new Date(timeMs + offsetMin * MINUTE_MS).toISOString();
+  return localTime.replace(/\.\d+Z$/, formatUtcOffset(offsetMin));
 }

@@ -7,11 +7,12 @@ import {
 } from '@mastwatch/functions/domain/commands/status';
 import { MINUTE_MS } from '@mastwatch/functions/domain/time';
 import { upperFirst } from 'es-toolkit';
+import { COMMAND_STATUS_SYMBOLS, formatResultState } from '../commands/labels';
 import { formatCsv, formatCsvTime } from './formatCsv';
 
-/** Formats "timed_out" as "Timed out". */
-function formatIdentifier(identifier) {
-  return identifier && upperFirst(String(identifier).replaceAll('_', ' '));
+/** Formats "door_open" as "Door open". */
+function formatWarning(warning) {
+  return upperFirst(warning.replaceAll('_', ' '));
 }
 
 /** A record keeps the name of a site that was deleted. */
@@ -63,9 +64,9 @@ export function formatCommandsCsv(commands, { sitesById, timeZone, nowMs }) {
     { header: 'Sent by', getValue: (command) => command.userName },
     {
       header: 'Warnings accepted',
-      getValue: (command) => command.acceptedWarnings.map(formatIdentifier).join(', '),
+      getValue: (command) => command.acceptedWarnings.map(formatWarning).join(', '),
     },
-    { header: 'Status', getValue: (command) => formatIdentifier(command.status) },
+    { header: 'Status', getValue: (command) => COMMAND_STATUS_SYMBOLS[command.status].label },
     {
       header: 'Acknowledged at',
       getValue: (command) => formatTime(getStatusTime(command, 'acknowledged')),
@@ -75,9 +76,15 @@ export function formatCommandsCsv(commands, { sitesById, timeZone, nowMs }) {
       getValue: (command) =>
         formatTime(isCommandActive(command) ? null : getStatusTime(command, command.status)),
     },
-    { header: 'Result', getValue: (command) => formatIdentifier(command.resultState) },
+    {
+      header: 'Result',
+      getValue: ({ action, resultState }) => resultState && formatResultState(action, resultState),
+    },
     { header: 'Error', getValue: (command) => command.error },
-    { header: 'Late result', getValue: (command) => formatIdentifier(command.lateResult?.status) },
+    {
+      header: 'Late result',
+      getValue: (command) => COMMAND_STATUS_SYMBOLS[command.lateResult?.status]?.label,
+    },
   ];
   return formatCsv(
     columns,

@@ -1,17 +1,14 @@
 import { ALARM_TYPES } from '@mastwatch/functions/domain/alarms/alarmTypes';
 import { MINUTE_MS } from '@mastwatch/functions/domain/time';
-import { TextButton } from '../../components/controls/TextButton';
 import { IconTile } from '../../components/display/IconTile';
 import { Quantity } from '../../components/display/Metric';
 import { ListRow } from '../../components/layout/ListRow';
-import { ListSection } from '../../components/layout/ListSection';
+import { PagedRows } from '../../components/layout/PagedRows';
 import { SectionTitle } from '../../components/layout/SectionTitle';
-import { QueryState } from '../../components/states/QueryState';
 import { formatNumber } from '../../helpers/formatNumbers';
 import { formatDayAndTime } from '../../helpers/formatTimes';
 import { joinDetails } from '../../helpers/text';
 import { useClock } from '../../hooks/useClock';
-import { useIsOffline } from '../../hooks/useConnection';
 import { usePagedQuery } from '../../hooks/useLiveData';
 
 const FIRST_PAGE_SIZE = 5;
@@ -24,6 +21,12 @@ const EVENT_SYMBOLS = {
     icon: 'water-alert-outline',
     color: 'major',
   },
+};
+
+const EMPTY_ROW = {
+  icon: EVENT_SYMBOLS.refill.icon,
+  title: 'None recorded yet',
+  subtitle: 'Rises in the fuel level appear here, and so do falls while the engine is stopped.',
 };
 
 function FuelEventRow({ event }) {
@@ -46,7 +49,6 @@ function FuelEventRow({ event }) {
 
 /** Lists a generator's refills and suspected losses, newest first. */
 export function FuelEventsCard({ assetId }) {
-  const isOffline = useIsOffline();
   const query = usePagedQuery(
     {
       collectionName: 'fuelEvents',
@@ -59,25 +61,11 @@ export function FuelEventsCard({ assetId }) {
   return (
     <>
       <SectionTitle title="Refills and losses" />
-      <QueryState query={query} skeletonHeights={[66]}>
-        {(events) => (
-          <ListSection>
-            {events.map((event) => (
-              <FuelEventRow key={event.id} event={event} />
-            ))}
-            {events.length === 0 ? (
-              <ListRow
-                leading={<IconTile icon={EVENT_SYMBOLS.refill.icon} color="textMuted" />}
-                title="None recorded yet"
-                subtitle="Rises in the fuel level appear here, and so do falls while the engine is stopped."
-              />
-            ) : null}
-            {query.hasMore && !isOffline ? (
-              <TextButton label="Show more" isBusy={query.isLoadingMore} onPress={query.loadMore} />
-            ) : null}
-          </ListSection>
-        )}
-      </QueryState>
+      <PagedRows
+        query={query}
+        empty={EMPTY_ROW}
+        renderRow={(event) => <FuelEventRow key={event.id} event={event} />}
+      />
     </>
   );
 }

@@ -24,6 +24,11 @@ function explainMissingEstimate({ fuelPct, litresLeft, daysUntilRefuelling }) {
   return daysUntilRefuelling === null ? 'No recent use' : null;
 }
 
+function describeFill({ litresToFill }) {
+  if (litresToFill === null) return null;
+  return Math.round(litresToFill) === 0 ? 'Full' : `Fill ${formatNumber(litresToFill)}\u00A0L`;
+}
+
 export function GeneratorRow({ row }) {
   const organisation = useOrganisation();
   const urgencyColor = getUrgencyColor(row, organisation);
@@ -37,7 +42,7 @@ export function GeneratorRow({ row }) {
         explainMissingEstimate(row),
       )}
       quantity={{ ...formatDayCount(row.daysUntilRefuelling), color: urgencyColor }}
-      caption={row.litresToFill === null ? '' : `Fill ${formatNumber(row.litresToFill)} L`}
+      caption={describeFill(row)}
     />
   );
 }

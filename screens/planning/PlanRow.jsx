@@ -42,9 +42,11 @@ export function PlanRow({ row, percent, color, note, quantity, caption }) {
       trailing={
         <Column gap="xxs" align="flex-end">
           <Quantity {...quantity} maxFontSizeMultiplier={MAX_FIGURE_SCALE} />
-          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
-            {caption}
-          </AppText>
+          {caption ? (
+            <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
+              {caption}
+            </AppText>
+          ) : null}
         </Column>
       }
       onPress={() =>

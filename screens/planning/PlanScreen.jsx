@@ -33,7 +33,7 @@ export function PlanScreen({ plan, filters, emptyState, children, ...screenProps
   return (
     <Screen
       {...screenProps}
-      subtitle={report && `Estimates as of ${formatRecentTime(report.computedAt, clock)}`}
+      subtitle={hasRows && `Estimates as of ${formatRecentTime(report.computedAt, clock)}`}
       toolbar={hasRows ? toolbar : null}
       isScrollable={!hasRows}
     >

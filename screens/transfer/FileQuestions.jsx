@@ -36,7 +36,7 @@ function NotationQuestion({ question: { name, text, choices }, draft }) {
       <ListRow
         icon="help-circle-outline"
         title={`Which ${noun} is ${text}?`}
-        subtitle={`Your answer applies to every ${noun} written this way.`}
+        subtitle="Your answer applies to the whole file."
       />
       {choices.map(({ option, value }) => (
         <CheckRow

@@ -42,7 +42,7 @@ export function GatewayKeysScreen() {
       <LeaveGuard
         title="Have you saved the keys?"
         message="They can’t be shown again once you leave. Without the file, you would have to issue new ones."
-        confirmLabel="Leave"
+        confirmLabel="Yes, leave"
       />
     </>
   );

@@ -47,7 +47,7 @@ export function IssuedKeysView({ run }) {
         icon="key-variant"
         color="online"
         title={`${formatCount(run.results.length, 'key')} ready to share`}
-        message="The file lists each site’s code, gateway ID and key."
+        message="The file has a row for each site, with its code, name, gateway ID and key."
       />
       <Notice
         title="You get these keys only once."

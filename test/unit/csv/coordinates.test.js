@@ -1,11 +1,18 @@
 import { parseCoordinate, parseCoordinatePair } from '../../../helpers/coordinates';
 
-test.each(['-1.5', '−1,5', '-1.5°', '1.5 S', 's1.5', `1°30'S`, `1° 30' 00" S`, `-1°30′0″`])(
-  'reads the latitude %s',
-  (text) => {
-    expect(parseCoordinate(text, 'lat')).toBe(-1.5);
-  },
-);
+test.each([
+  '-1.5',
+  '−1,5',
+  '－１．５',
+  '-1.5°',
+  '1.5 S',
+  's1.5',
+  `1°30'S`,
+  `1° 30' 00" S`,
+  `-1°30′0″`,
+])('reads the latitude %s', (text) => {
+  expect(parseCoordinate(text, 'lat')).toBe(-1.5);
+});
 
 test('keeps the sign of an angle under one degree', () => {
   expect(parseCoordinate(`-0°30'`, 'lat')).toBe(-0.5);

@@ -41,6 +41,7 @@ test('quotes text that holds a semicolon', () => {
 test.each([
   ['Africa/Nairobi', '2025-05-03T00:05:00+03:00'],
   ['Asia/Kolkata', '2025-05-03T02:35:00+05:30'],
+  ['America/St_Johns', '2025-05-02T18:35:00-02:30'],
   ['UTC', '2025-05-02T21:05:00+00:00'],
 ])('writes a time with the offset of %s', (timeZone, expectedText) => {
   expect(formatCsvTime(Date.parse('2025-05-02T21:05:00Z'), timeZone)).toBe(expectedText);
