@@ -17,6 +17,7 @@ import {
 } from './offlineCache';
 import { resetStore } from './resetStore';
 import { useSessionStore } from './sessionStore';
+import { useToastStore } from './toastStore';
 
 const RECOVERY_INTERVAL_MS = 10 * SECOND_MS;
 
@@ -118,7 +119,7 @@ export function startSession(services) {
     timers.forEach(clearInterval);
     unsubscribes.forEach((unsubscribe) => unsubscribe());
     stopListeners();
-    [useSessionStore, useConnectionStore, useClockStore].forEach(resetStore);
+    [useSessionStore, useConnectionStore, useClockStore, useToastStore].forEach(resetStore);
     resetMemberStores();
   };
 }
