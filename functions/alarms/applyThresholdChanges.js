@@ -19,7 +19,7 @@ async function applyOrganisationThresholds({ id: orgId, thresholdsChangedAt }) {
   });
 }
 
-/** Applies changed thresholds to the stored readings of each organisation marked by updateOrganisation. */
+/** Re-evaluates the stored readings of each organisation that has a thresholdsChangedAt. */
 export const applyThresholdChanges = onSchedule(
   { schedule: 'every 1 minutes', timeoutSeconds: 300 },
   async () => {

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { database, getGatewayRef } from '../common/database.js';
 import { readDocument } from '../common/documents.js';
@@ -11,6 +10,7 @@ import { applyRequest } from '../domain/telemetry/applyRequest.js';
 import { countRequest, MAX_REQUESTS_PER_MINUTE } from '../domain/telemetry/rateLimit.js';
 import { getComparisonKey } from '../domain/text.js';
 import { writeEnergy } from '../energy/writeEnergy.js';
+import { hashRequest } from './hashRequest.js';
 import { parseMessages } from './parseMessages.js';
 import {
   getSiteContext,
@@ -64,7 +64,7 @@ async function countForeignMessages(transaction, gateway, { foreignMessages, now
 /** Adds every change that messages make to writer, and returns the response. */
 async function writeMessages({ reader, writer }, siteState, { messages, nowMs }) {
   const { orgId, siteId, gateway, organisation } = siteState;
-  const hash = createHash('sha256').update(JSON.stringify(messages)).digest('base64');
+  const hash = hashRequest(messages, gateway.assets);
   const storedState = enforceRateLimit(siteState.state, nowMs);
   const { state, response, trendSamples, energyAmounts, fuelEvents, unmatchedMessages } =
     applyRequest(storedState, { messages, hash }, getSiteContext(siteState, nowMs));

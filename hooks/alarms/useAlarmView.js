@@ -15,7 +15,7 @@ const ACTIONS = {
   resetView: () => resetStore(useAlarmViewStore),
 };
 
-/** Returns the Alarms screen's {tab, areFiltersShown, filters} and the functions that change them. */
+/** Returns the Alarms screen's {tab, areFiltersShown, filters} and their setters. */
 export function useAlarmView() {
   return { ...useAlarmViewStore(), ...ACTIONS };
 }

@@ -10,7 +10,7 @@ import { useMember } from '../useSession';
 const MAJOR_ALARM_DISPLAY_MS = 10_000;
 const HAPTICS_INTERVAL_MS = 5000;
 
-/** Calls onNewAlarms for alarms that arrive after the first sync. Returns the unsubscribe function. */
+/** Calls onNewAlarms for alarms raised after the first sync. Returns the unsubscribe function. */
 function watchNewAlarms(onNewAlarms) {
   let knownAlarms = null;
   function compareAlarms({ isLive, openAlarms, sitesById }) {

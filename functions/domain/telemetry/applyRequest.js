@@ -8,7 +8,7 @@ import { createRejection, indexAssets, resolvePoints } from './resolvePoints.js'
 const MAX_STORED_REJECTION_COUNT = 10;
 const REJECTION_RETENTION_MS = DAY_MS;
 
-/** Sorts the points of message into samples, lateSamples (older than storedPoints) and rejections. */
+/** Splits a message into samples, lateSamples (older than storedPoints) and rejections. */
 function classifyPoints(message, assetIndex, storedPoints) {
   const resolved = resolvePoints(message, assetIndex);
   const [lateSamples, samples] = partition(

@@ -55,7 +55,7 @@ export const pointsArbitrary = fc.array(
   { maxLength: 30, size: 'max' },
 );
 
-/** Any JSON body. Most are close enough to valid to reach the rules, with times from year 0 to 9999. */
+/** Any JSON body. Most are valid enough to reach the rules, with times from year 0 to 9999. */
 export function createBodyArbitrary({ gatewayId, nowMs }) {
   const timeArbitrary = fc.oneof(
     fc.integer({ min: nowMs - 3_600_000, max: nowMs + 600_000 }),
