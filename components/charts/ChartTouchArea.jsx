@@ -45,7 +45,8 @@ export function ChartTouchArea({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // On iOS only this prop, not role="slider", enables the stepping gestures.
+        accessibilityRole="adjustable"
         aria-label={summary}
         aria-valuetext={selectionText}
         accessibilityActions={STEP_ACTIONS}

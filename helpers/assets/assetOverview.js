@@ -92,8 +92,8 @@ function describeAssetState(asset, plant) {
   const { state } = OVERVIEWS[asset.type];
   const reading = state && getReading(plant, asset.id, state.point);
   if (!reading) return null;
-  const { label, color } = state.describeState(reading);
-  return { label, color: reading.isStale ? 'textMuted' : color };
+  const { label, longLabel, color } = state.describeState(reading);
+  return { label: longLabel ?? label, color: reading.isStale ? 'textMuted' : color };
 }
 
 /** Returns the time of asset's newest reading when even that one is stale; otherwise null. */

@@ -10,9 +10,10 @@ const RUN_STATE_COLORS = {
   [RUN_STATE.fault]: 'critical',
 };
 
+/** longLabel is for a meter's own row, where "Failed" would describe the meter. */
 export const MAINS_STATES = {
-  present: { label: 'Present', color: 'online' },
-  failed: { label: 'Failed', color: 'critical' },
+  present: { label: 'Present', longLabel: 'Mains present', color: 'online' },
+  failed: { label: 'Failed', longLabel: 'Mains failure', color: 'critical' },
 };
 
 export const BATTERY_STATES = {

@@ -3,8 +3,7 @@ import {
   listTrendSamples,
   TREND_SLOT_MS,
 } from '@mastwatch/functions/domain/trends';
-import { countBy } from 'es-toolkit';
-import { formatNumber } from '../formatNumbers';
+import { groupBy, round, sumBy } from 'es-toolkit';
 import { joinDetails } from '../text';
 import { formatReading } from './formatReadings';
 
@@ -53,17 +52,25 @@ export function getColumnSample({ range, startMs, samples }, columnIndex) {
   return columnSamples.at(-1) ?? { timeMs: getTrendSlotStartMs(columnEndMs), value: null };
 }
 
-function formatStateShares(samples, { stateLabels }) {
-  const counts = countBy(samples, (sample) => sample.value);
-  return Object.entries(counts).map(
-    ([state, count]) => `${stateLabels[state]} ${formatNumber((100 * count) / samples.length)}%`,
+/** Weights each sample by the time until the next, because a gateway's interval can change. */
+function formatStateShares(segments, { stateLabels }) {
+  const spans = segments.flatMap((samples) =>
+    samples.map(({ timeMs, value }, index) => ({
+      value,
+      durationMs: (samples[index + 1]?.timeMs ?? timeMs + TREND_SLOT_MS) - timeMs,
+    })),
   );
+  const sumDurations = (someSpans) => sumBy(someSpans, (span) => span.durationMs);
+  return Object.entries(groupBy(spans, (span) => span.value)).map(([state, stateSpans]) => {
+    const percent = (100 * sumDurations(stateSpans)) / sumDurations(spans);
+    return `${stateLabels[state]} ${round(percent, 1)}%`;
+  });
 }
 
-/** Summarises one or more samples: each state's share, a counter's ends, or a measurement's spread. */
-export function summarizeSamples(samples, definition) {
+/** Summarises a trend with samples: each state's share, a counter's ends, or a measurement's spread. */
+export function summarizeTrend({ samples, segments }, definition) {
   if (definition.kind === 'enumeration') {
-    return joinDetails(...formatStateShares(samples, definition));
+    return joinDetails(...formatStateShares(segments, definition));
   }
   const values = samples.map((sample) => sample.value);
   const formatValue = (value) => formatReading(definition, { value });

@@ -62,7 +62,7 @@ function buildGeneratorNode(generator) {
     value: isStateShown
       ? describeRunState(runState).label
       : formatReading(POINTS.generator.power_kw, power),
-    direction: getSourceDirection(power, isRunning),
+    direction: runState && !isRunning ? null : getSourceDirection(power, isRunning),
     isStale: isEveryReadingStale(runState, power),
   };
   return runState?.value === RUN_STATE.fault ? { ...node, ...FAULT_FIELDS } : node;

@@ -11,8 +11,12 @@ import {
 import { formatEstimatedHours, formatReading, getRatedPercent } from '../assets/formatReadings';
 import { formatNumber, formatPointValue, formatQuantity } from '../formatNumbers';
 import { formatAge, formatRecentTime } from '../formatTimes';
-import { joinDetails } from '../text';
 import { findPointAlarm } from './siteAlarms';
+
+/** A tile's details carry no age of their own, so they leave out a stale reading. */
+function omitStale(reading) {
+  return reading?.isStale ? null : reading;
+}
 
 function formatHoursPhrase(hours, suffix) {
   return hours === null ? null : `${formatQuantity(formatEstimatedHours(hours))}\u00A0${suffix}`;
@@ -27,10 +31,10 @@ function defineBatteryTile({ assets, charge, health, backupHours }) {
     reading: charge,
     title: hasOneBank ? 'Battery' : `${assets.length} batteries`,
     percent: charge?.value,
-    caption: joinDetails(
+    details: [
       `${hasOneBank ? 'Health' : 'Lowest health'} ${healthText}`,
       formatHoursPhrase(backupHours, 'backup'),
-    ),
+    ],
   };
 }
 
@@ -43,10 +47,10 @@ function defineFuelTile(generator, generatorCount, { plant, readings }) {
     title: `${generatorCount === 1 ? 'Generator' : generator.name} fuel`,
     icon: 'gas-station-outline',
     percent: fuel?.value,
-    caption: joinDetails(
-      describeRunState(getReading(plant, generator.id, 'run_state'))?.label,
+    details: [
+      describeRunState(omitStale(getReading(plant, generator.id, 'run_state')))?.label,
       formatHoursPhrase(getFuelEstimate(generator, readings).hoursLeft, 'left'),
-    ),
+    ],
   };
 }
 
@@ -55,17 +59,18 @@ function defineMainsTile({ assets, voltage, frequency }, { alarms, clock }) {
   const tile = { assets, point: 'voltage_v', reading: voltage, title: 'AC mains' };
   const alarm = findPointAlarm(alarms, assets, tile.point);
   if (state === MAINS_STATES.failed && alarm) {
-    return { ...tile, caption: `Failed at ${formatRecentTime(alarm.raisedAt, clock)}` };
+    return { ...tile, details: [`Failed at ${formatRecentTime(alarm.raisedAt, clock)}`] };
   }
-  const frequencyText = frequency && formatReading(POINTS.grid_meter.frequency_hz, frequency);
-  return { ...tile, caption: joinDetails(state?.label, frequencyText) };
+  const frequencyText =
+    omitStale(frequency) && formatReading(POINTS.grid_meter.frequency_hz, frequency);
+  return { ...tile, details: [state?.label, frequencyText] };
 }
 
 function defineBusTile({ assets, voltage, current }, { alarms }) {
   const tile = { assets, point: 'dc_voltage_v', reading: voltage, title: 'DC bus' };
   const level = findPointAlarm(alarms, assets, tile.point) ? 'Low' : 'Normal';
-  const currentText = current && formatReading(POINTS.rectifier.load_current_a, current);
-  return { ...tile, caption: joinDetails(voltage && level, currentText) };
+  const currentText = omitStale(current) && formatReading(POINTS.rectifier.load_current_a, current);
+  return { ...tile, details: [voltage && level, currentText] };
 }
 
 function defineLoadTile({ assets, load }) {
@@ -77,7 +82,7 @@ function defineLoadTile({ assets, load }) {
     title: 'Site load',
     icon: SITE_ICON,
     percent,
-    caption: percent === null ? '' : `${formatNumber(percent)}% of capacity`,
+    details: [percent !== null && `${formatNumber(percent)}% of capacity`],
   };
 }
 
@@ -88,13 +93,13 @@ function defineSolarTile({ assets, power }) {
     reading: power,
     title: 'Solar',
     percent: getRatedPercent(power, assets),
-    caption: describeSolarState(power)?.label,
+    details: [describeSolarState(power)?.label],
   };
 }
 
-function getCaption({ reading, caption }, nowMs) {
-  if (!reading) return caption || 'No reading yet';
-  return reading.isStale ? `As of ${formatAge(reading.ts, nowMs)}` : caption;
+function listDetails({ reading, details }, nowMs) {
+  if (reading?.isStale) return [`As of ${formatAge(reading.ts, nowMs)}`];
+  return [!reading && 'Not reported', ...details].filter(Boolean);
 }
 
 function buildTile(definition, { alarms, clock }) {
@@ -111,7 +116,7 @@ function buildTile(definition, { alarms, clock }) {
     icon: icon ?? symbol.icon,
     color: symbol.color,
     severity: findPointAlarm(alarms, assets, point)?.severity ?? null,
-    caption: getCaption(definition, clock.nowMs),
+    details: listDetails(definition, clock.nowMs),
     isStale: Boolean(reading?.isStale),
   };
 }

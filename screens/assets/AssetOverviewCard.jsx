@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/display/AppText';
-import { Badge } from '../../components/display/Badge';
+import { BadgeRow } from '../../components/display/BadgeRow';
 import { Metric, MetricRow } from '../../components/display/Metric';
 import { Ring } from '../../components/display/Ring';
 import { Card } from '../../components/layout/Card';
@@ -37,25 +37,16 @@ function Gauge({ gauge, color }) {
   );
 }
 
-function BadgeRow({ badges }) {
-  if (badges.length === 0) return null;
-  return (
-    <Row gap="xs" isWrapping>
-      {badges.map((badge) => (
-        <Badge key={badge.label} {...badge} />
-      ))}
-    </Row>
-  );
-}
-
 /** The gauge, state and key figures of asset, above children. state is from useSiteState. */
 export function AssetOverviewCard({ asset, state: { plant, readings, alarms }, children }) {
   const isCompact = useIsCompact(375);
   const { gauge, state, metrics, staleSince } = getAssetOverview(asset, plant, readings);
   const gaugeAlarm = findPointAlarm(alarms, [asset], gauge.point);
+  const alarmBadges = listAlarmBadges(alarms.filter((alarm) => alarm.assetId === asset.id));
+  const isStateAnAlarm = alarmBadges.some(({ label }) => label === state?.label);
   const badges = [
-    state,
-    ...listAlarmBadges(alarms.filter((alarm) => alarm.assetId === asset.id)),
+    !isStateAnAlarm && state,
+    ...alarmBadges,
     staleSince && { icon: 'clock-outline', label: `As of ${formatAge(staleSince, plant.nowMs)}` },
   ].filter(Boolean);
 

@@ -6,7 +6,7 @@ import { ChartFrame } from '../../components/charts/ChartFrame';
 import { AppText } from '../../components/display/AppText';
 import { Column, Row } from '../../components/layout/Stack';
 import { formatReading } from '../../helpers/assets/formatReadings';
-import { countColumns, getColumnSample, summarizeSamples } from '../../helpers/assets/trend';
+import { countColumns, getColumnSample, summarizeTrend } from '../../helpers/assets/trend';
 import { getTrendAxis } from '../../helpers/assets/trendDrawing';
 import { listTimeLabels } from '../../helpers/assets/trendRanges';
 import { formatDayAndTime } from '../../helpers/formatTimes';
@@ -32,7 +32,7 @@ export function TrendChart({ asset, point, trend }) {
       threshold: alarmThreshold,
       axis: getTrendAxis(trend.samples, definition, alarmThreshold?.value),
       timeLabels: listTimeLabels(trend.range, trend.endMs, organisation.timeZone),
-      summary: summarizeSamples(trend.samples, definition),
+      summary: summarizeTrend(trend, definition),
     };
   }, [asset, point, organisation, definition, trend]);
 

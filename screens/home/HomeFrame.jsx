@@ -12,19 +12,20 @@ import { HERO_COLORS } from '../../theme/heroColors';
 import { MOTION_DURATION_MS, SPACE } from '../../theme/tokens';
 
 /** The height of the picture below the header, and how far the first cards overlap it. */
-const HORIZON_HEIGHT = 78;
-const CARD_OVERLAP = 10;
-const INITIAL_HERO_HEIGHT = 280;
+const HORIZON_HEIGHT = 88;
+const CARD_OVERLAP = 8;
+const INITIAL_HEADER_HEIGHT = 141;
 
 /** Scrolls header over the dusk picture, and children below it. */
 export function HomeFrame({ header, children }) {
   const backgroundColor = useColors().background;
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isFocused = useIsFocused();
   const scrollRef = useRef(null);
-  const [heroHeight, setHeroHeight] = useState(INITIAL_HERO_HEIGHT);
+  const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT);
   const [isScrolled, setIsScrolled] = useState(false);
+  const paddingTop = insets.top + SPACE.sm;
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const statusBarStyle = {
     height: insets.top,
@@ -42,15 +43,15 @@ export function HomeFrame({ header, children }) {
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SPACE.sm)}
       >
-        <View style={[styles.sky, { top: -window.height, height: window.height }]} />
-        <View
-          onLayout={({ nativeEvent }) => setHeroHeight(nativeEvent.layout.height)}
-          style={[styles.hero, sideInsets, { paddingTop: insets.top + SPACE.sm }]}
-        >
+        <View style={[styles.sky, { top: -height, height }]} />
+        <View style={[styles.hero, sideInsets, { paddingTop }]}>
           <View style={StyleSheet.absoluteFill}>
-            <Hero width={window.width} height={heroHeight} />
+            <Hero width={width} height={paddingTop + headerHeight + HORIZON_HEIGHT} />
           </View>
-          <View style={CONTENT_COLUMN_STYLE}>
+          <View
+            onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+            style={CONTENT_COLUMN_STYLE}
+          >
             <ConnectionBanner />
             {header}
           </View>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/display/AppText';
-import { Badge } from '../../components/display/Badge';
+import { BadgeRow } from '../../components/display/BadgeRow';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Stack';
 import { listAlarmBadges } from '../../helpers/sites/siteAlarms';
@@ -25,13 +25,7 @@ export function PowerFlowCard({ site, state, flow }) {
             </AppText>
           ) : null}
         </Row>
-        {badges.length > 0 ? (
-          <Row gap="xs" isWrapping>
-            {badges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </Row>
-        ) : null}
+        <BadgeRow badges={badges} />
       </Column>
       <PowerFlowDiagram flow={flow} isLive={state.isLive} />
     </Card>

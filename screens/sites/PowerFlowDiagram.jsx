@@ -16,13 +16,25 @@ import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { RADIUS, SPACE } from '../../theme/tokens';
 import { PowerFlowLink } from './PowerFlowLink';
 
-const NODE_BORDER_WIDTH = 1.5;
+const NODE_BORDER_WIDTH = 2;
 
 /** The diagram has a fixed size. The tiles below it repeat its figures at any text size. */
 const TEXT_PROPS = { align: 'center', maxFontSizeMultiplier: 1.15 };
 
-function getNodeColor({ color, direction, hasFault, isStale }) {
-  return isStale || !(direction || hasFault) ? 'offline' : color;
+function getNodeColor({ color, isStale }) {
+  return isStale ? 'offline' : color;
+}
+
+/** Only a node that carries power or has a fault is outlined. */
+function NodeCircle({ node }) {
+  const colors = useColors();
+  const color = getNodeColor(node);
+  const borderColor = colors[node.direction || node.hasFault ? color : 'surface'];
+  return (
+    <View style={[styles.node, node.position, { borderColor, backgroundColor: colors.surface }]}>
+      <IconTile isRound icon={node.icon} color={color} size={NODE_SIZE - 2 * NODE_BORDER_WIDTH} />
+    </View>
+  );
 }
 
 function NodeTexts({ node: { label, value, hasFault, isStale } }) {
@@ -83,21 +95,7 @@ export function PowerFlowDiagram({ flow, isLive }) {
           ))}
         </Svg>
         {nodes.map((node) => (
-          <View
-            key={node.id}
-            style={[
-              styles.node,
-              node.position,
-              { borderColor: colors[getNodeColor(node)], backgroundColor: colors.surface },
-            ]}
-          >
-            <IconTile
-              isRound
-              icon={node.icon}
-              color={getNodeColor(node)}
-              size={NODE_SIZE - 2 * NODE_BORDER_WIDTH}
-            />
-          </View>
+          <NodeCircle key={node.id} node={node} />
         ))}
         <View style={[styles.bus, busPosition, { backgroundColor: colors.surfaceRaised }]}>
           <NodeTexts node={flow.bus} />

@@ -11,8 +11,8 @@ import { Path } from 'react-native-svg';
 import { useColors } from '../../hooks/useColors';
 
 const DOT_SIZE = 5;
-const DOT_SPACING = 16;
-const DOT_INTERVAL_MS = 650;
+const DOT_SPACING = 13;
+const DOT_INTERVAL_MS = 550;
 
 /** A dash this short is drawn as a dot by its round caps. */
 const DOT_DASH_LENGTH = 0.1;

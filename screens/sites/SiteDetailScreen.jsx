@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { RoundButton } from '../../components/controls/RoundButton';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
 import { joinDetails } from '../../helpers/text';
-import { useSitePin } from '../../hooks/sites/usePinnedSites';
 import { useSiteQuery } from '../../hooks/sites/useSiteQuery';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useGroupName } from '../../hooks/useFleet';
@@ -24,35 +22,11 @@ const TABS = [
   { value: 'activity', label: 'Activity', renderContent: (site) => <ActivityTab site={site} /> },
 ];
 
-function HeaderActions({ siteId }) {
-  const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
-  const isOffline = useIsOffline();
-  const { isPinned, togglePin } = useSitePin(siteId);
-  return (
-    <>
-      <RoundButton
-        kind={isPinned ? 'primary' : 'plain'}
-        icon={isPinned ? 'pin' : 'pin-outline'}
-        label={isPinned ? 'Unpin from Home' : 'Pin to Home'}
-        isDisabled={isOffline}
-        onPress={togglePin}
-      />
-      {isAdmin ? (
-        <RoundButton
-          icon="pencil-outline"
-          label="Edit site"
-          isDisabled={isOffline}
-          onPress={() => navigation.navigate('SiteEdit', { siteId })}
-        />
-      ) : null}
-    </>
-  );
-}
-
 export function SiteDetailScreen({ navigation, route }) {
   const query = useSiteQuery(route.params.siteId);
   const site = query.data;
+  const isAdmin = useIsAdmin();
+  const isOffline = useIsOffline();
   const groupName = useGroupName(site?.groupId);
   const activeTab = TABS.find(({ value }) => value === route.params.tab) ?? TABS[0];
 
@@ -62,7 +36,16 @@ export function SiteDetailScreen({ navigation, route }) {
       key={site.id}
       title={site.name}
       subtitle={joinDetails(site.code, groupName)}
-      actions={<HeaderActions siteId={site.id} />}
+      actions={
+        isAdmin ? (
+          <RoundButton
+            icon="pencil-outline"
+            label="Edit site"
+            isDisabled={isOffline}
+            onPress={() => navigation.navigate('SiteEdit', { siteId: site.id })}
+          />
+        ) : null
+      }
     >
       <SiteStatusLine site={site} />
       <SegmentedControl

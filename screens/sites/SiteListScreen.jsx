@@ -22,7 +22,7 @@ function HeaderActions({ hasSites, onSelect }) {
     <>
       {isAdmin && hasSites ? (
         <RoundButton
-          icon="checkbox-multiple-marked-circle-outline"
+          icon="format-list-checks"
           label="Select sites"
           isDisabled={isOffline}
           onPress={onSelect}

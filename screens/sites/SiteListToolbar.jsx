@@ -6,6 +6,7 @@ import { SearchField } from '../../components/controls/SearchField';
 import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { ALARM_OPTIONS, STATUS_OPTIONS } from '../../helpers/sites/siteFilters';
 import { findOrderOption, ORDER_OPTIONS } from '../../helpers/sites/siteOrder';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 function OrderChip({ order, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -29,9 +30,11 @@ function OrderChip({ order, onChange }) {
   );
 }
 
-/** list is from useSiteList. */
+/** list is from useSiteList. On a narrow screen the order chip leads, or it would be out of sight. */
 export function SiteListToolbar({ list }) {
   const { filters, setFilters } = list;
+  const isCompact = useIsCompact();
+  const orderChip = <OrderChip order={list.order} onChange={list.setOrder} />;
   return (
     <>
       <SearchField
@@ -40,6 +43,7 @@ export function SiteListToolbar({ list }) {
         onChange={(query) => setFilters({ query })}
       />
       <ChipBar>
+        {isCompact ? orderChip : null}
         <GroupFilterChip value={filters.groupId} onChange={(groupId) => setFilters({ groupId })} />
         <FilterChip
           title="Status"
@@ -53,7 +57,7 @@ export function SiteListToolbar({ list }) {
           value={filters.alarmType}
           onChange={(alarmType) => setFilters({ alarmType })}
         />
-        <OrderChip order={list.order} onChange={list.setOrder} />
+        {isCompact ? null : orderChip}
       </ChipBar>
     </>
   );

@@ -12,13 +12,13 @@ import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Stack';
 import { formatCount } from '../../helpers/formatNumbers';
 import { formatAge } from '../../helpers/formatTimes';
-import { countSiteAlarms, getSiteSeverity } from '../../helpers/sites/siteAlarms';
+import { countSiteAlarms, formatAlarmTypes, getSiteSeverity } from '../../helpers/sites/siteAlarms';
 import { MAINTENANCE_SYMBOL } from '../../helpers/sites/siteFilters';
 import { describeSitePower } from '../../helpers/sites/sitePower';
 import { joinDetails } from '../../helpers/text';
 import { useLastSeen } from '../../hooks/sites/useLastSeen';
 import { useGroupName } from '../../hooks/useFleet';
-import { SITE_STATUS_SYMBOLS } from '../../theme/symbols';
+import { SEVERITY_SYMBOLS, SITE_STATUS_SYMBOLS } from '../../theme/symbols';
 import { SPACE, TYPE } from '../../theme/tokens';
 
 const LISTENER_DELAY_MS = 250;
@@ -45,6 +45,8 @@ export const SiteRow = memo(function SiteRow({ site, energyText, isSelected, onT
   const ageText = lastSeenAt === null ? '' : formatAge(lastSeenAt, nowMs, MINUTE_MS);
   const power = describeSitePower(site, nowMs);
   const alarmCount = countSiteAlarms(site);
+  const severity = getSiteSeverity(site);
+  const alarmTypesText = formatAlarmTypes(site);
   const isCheckbox = isSelected !== undefined;
   const toggleSite = onToggle && (() => onToggle(site.id));
   const openSite = () => navigation.navigate('SiteDetail', { siteId: site.id });
@@ -55,6 +57,7 @@ export const SiteRow = memo(function SiteRow({ site, energyText, isSelected, onT
     site.status !== 'offline' && SITE_STATUS_SYMBOLS[site.status].label,
     power.label,
     alarmCount > 0 && formatCount(alarmCount, 'open alarm'),
+    alarmTypesText,
     site.maintenanceLock && MAINTENANCE_SYMBOL.label,
     energyText,
     ageText && `last seen ${ageText}`,
@@ -82,16 +85,17 @@ export const SiteRow = memo(function SiteRow({ site, energyText, isSelected, onT
               {joinDetails(site.code, groupName)}
             </AppText>
           </View>
-          {alarmCount > 0 ? (
-            <Badge icon="bell" label={alarmCount} color={getSiteSeverity(site)} />
-          ) : null}
+          {alarmCount > 0 ? <Badge icon="bell" label={alarmCount} color={severity} /> : null}
         </Row>
-        <Row gap="sm" justify="space-between">
+        <Row gap="xs" justify="space-between" isWrapping>
           <IconLabel {...power} />
           <AppText variant="caption" color="textMuted">
             {upperFirst(ageText)}
           </AppText>
         </Row>
+        {alarmTypesText ? (
+          <IconLabel {...SEVERITY_SYMBOLS[severity]} label={alarmTypesText} />
+        ) : null}
         {site.maintenanceLock ? <IconLabel {...MAINTENANCE_SYMBOL} /> : null}
         {energyText ? (
           <IconLabel icon="lightning-bolt" color="accentText" label={energyText} />

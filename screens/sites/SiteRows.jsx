@@ -13,10 +13,7 @@ import { SiteRow } from './SiteRow';
 
 function formatTodayEnergy(totals) {
   if (!totals) return 'No energy figures today';
-  return joinDetails(
-    `${formatQuantity(formatEnergy(totals.consumedKwh))} consumed`,
-    `${formatQuantity(formatEnergy(totals.generatedKwh))} generated`,
-  );
+  return `${formatQuantity(formatEnergy(totals.consumedKwh))} consumed today`;
 }
 
 function describeOrder({ order, energyQuery }) {

@@ -14,11 +14,11 @@ import { SEVERITY_SYMBOLS } from '../../theme/symbols';
 import { SPACE } from '../../theme/tokens';
 
 function Tile({ tile, onPress }) {
-  const { title, value, unit, percent, caption, severity, isStale } = tile;
+  const { title, value, unit, percent, details, severity, isStale } = tile;
   const alarmSymbol = SEVERITY_SYMBOLS[severity];
   const label = [
     `${title}: ${formatQuantity(tile)}`,
-    caption,
+    ...details,
     severity && `${alarmSymbol.label} alarm`,
   ];
   return (
@@ -46,9 +46,13 @@ function Tile({ tile, onPress }) {
       {percent === null ? null : (
         <ProgressBar percent={percent} color={isStale ? 'offline' : (severity ?? tile.color)} />
       )}
-      <AppText variant="caption" color="textMuted">
-        {caption}
-      </AppText>
+      <Row gap="sm" justify="space-between" isWrapping style={styles.details}>
+        {details.map((detail) => (
+          <AppText key={detail} variant="caption" color="textMuted" style={styles.detail}>
+            {detail}
+          </AppText>
+        ))}
+      </Row>
     </Card>
   );
 }
@@ -93,4 +97,6 @@ export function SiteTiles({ tiles }) {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, paddingVertical: SPACE.md + SPACE.xxs },
   title: { flex: 1 },
+  details: { rowGap: 0 },
+  detail: { flexShrink: 1 },
 });
