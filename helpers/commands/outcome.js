@@ -2,6 +2,7 @@
 import {
   getGatewayResult,
   getResultDefinition,
+  isRequestedState,
 } from '@mastwatch/functions/domain/commands/results';
 import { isCommandActive, isCommandQueued } from '@mastwatch/functions/domain/commands/status';
 import { SECOND_MS } from '@mastwatch/functions/domain/time';
@@ -14,7 +15,9 @@ function createOutcome(icon, color, headline, message) {
 
 function describeProgress(command, { isPhoneOffline, isOverdue }) {
   if (isPhoneOffline) {
-    const message = 'This phone is offline. The command carries on without it.';
+    const message = isOverdue
+      ? 'The outcome will show once this phone is back online.'
+      : 'This phone is offline. The command carries on without it.';
     return createOutcome('wifi-off', 'textMuted', 'Status unknown', message);
   }
   if (isOverdue) {
@@ -43,11 +46,11 @@ function describeMissingResult({ status, failureCause, deliveredAt }) {
     return createOutcome('lock', 'minor', 'Command cancelled', message);
   }
   const message =
-    'The gateway accepted the command but sent no result. It may have run, so check the live state first.';
+    'The gateway accepted the command but sent no result. It may have run, so check the live state below.';
   return createOutcome('help', 'major', 'Outcome unknown', message);
 }
 
-function describeSuccess(command, result, { comparison, isRecent }) {
+function describeSuccess(command, result, { comparison, isRecent, isPhoneOffline }) {
   const reportedState = formatResultState(command.action, result.resultState);
   if (comparison === 'disagrees') {
     const message = `The gateway reported ${reportedState}, but the latest reading says otherwise.`;
@@ -58,13 +61,14 @@ function describeSuccess(command, result, { comparison, isRecent }) {
     return createOutcome('history', 'major', 'Late result', message);
   }
 
-  const definition = getResultDefinition(command.action, result.resultState);
-  if (result.resultState !== null && !definition) {
+  if (result.resultState !== null && !isRequestedState(command, result.resultState)) {
     const message = `The gateway reported success, but with the state ${reportedState}.`;
     return createOutcome('help', 'major', 'Unexpected state', message);
   }
   const secondCount = Math.max(Math.round((result.receivedAt - command.createdAt) / SECOND_MS), 1);
-  const headline = isRecent && definition ? definition.headline : 'Command succeeded';
+  const definition = getResultDefinition(command.action, result.resultState);
+  const headline =
+    definition && isRecent && !isPhoneOffline ? definition.headline : 'Command succeeded';
   return createOutcome(
     'check',
     'online',

@@ -1,42 +1,32 @@
 /** Chooses the readings that are shown before and after a command. */
 import { POINTS } from '@mastwatch/functions/domain/points';
-import { MAINS_FAILURE_VOLTAGE_V } from '@mastwatch/functions/domain/powerSource';
-import {
-  combineReadings,
-  getReading,
-  listAssets,
-  listReadings,
-} from '@mastwatch/functions/domain/readings';
+import { getReading } from '@mastwatch/functions/domain/readings';
+import { describeMainsState } from '../assets/equipmentStates';
 import { formatPointValue, MISSING_VALUE } from '../formatNumbers';
+import { getPlantSummary } from '../sites/plantSummary';
+
+function createMetric(label, definition, reading) {
+  return { label, reading, ...formatPointValue(definition, reading?.value) };
+}
 
 /** A point of the commanded asset. */
 function defineAssetMetric(label, point) {
-  return (plant, asset) => {
-    const reading = getReading(plant, asset.id, point);
-    return { label, reading, ...formatPointValue(POINTS[asset.type][point], reading?.value) };
-  };
+  return ({ plant, asset }) =>
+    createMetric(label, POINTS[asset.type][point], getReading(plant, asset.id, point));
 }
 
-/** A point of the site's assets of assetType, reduced by pickValue. Null without such an asset. */
-function defineSiteMetric(label, assetType, point, pickValue) {
-  return (plant) => {
-    if (listAssets(plant, assetType).length === 0) return null;
-    const reading = combineReadings(listReadings(plant, assetType, point), (values) =>
-      pickValue(...values),
-    );
-    return { label, reading, ...formatPointValue(POINTS[assetType][point], reading?.value) };
-  };
+function getBatteryMetric({ summary: { battery } }) {
+  return battery && createMetric('Battery', POINTS.battery.soc_pct, battery.charge);
 }
 
-const getBatteryMetric = defineSiteMetric('Battery', 'battery', 'soc_pct', Math.min);
-const getDcBusMetric = defineSiteMetric('DC bus', 'rectifier', 'dc_voltage_v', Math.min);
-const getMainsVoltageMetric = defineSiteMetric('Mains', 'grid_meter', 'voltage_v', Math.max);
+function getDcBusMetric({ summary: { dcBus } }) {
+  return dcBus && createMetric('DC bus', POINTS.rectifier.dc_voltage_v, dcBus.voltage);
+}
 
-function getMainsMetric(plant) {
-  const metric = getMainsVoltageMetric(plant);
-  if (!metric?.reading) return metric;
-  const value = metric.reading.value >= MAINS_FAILURE_VOLTAGE_V ? 'Present' : 'Failed';
-  return { ...metric, value, unit: '' };
+function getMainsMetric({ summary: { mains } }) {
+  if (!mains) return null;
+  const value = describeMainsState(mains.voltage)?.label ?? MISSING_VALUE;
+  return { label: 'Mains', reading: mains.voltage, value, unit: '' };
 }
 
 const getModeMetric = defineAssetMetric('Mode', 'control_mode');
@@ -76,9 +66,10 @@ const METRICS_AFTER = {
 };
 
 function listMetrics(metricsByType, { action, asset, plant }) {
+  const summary = getPlantSummary(plant);
   const modeMetrics = action === 'set_auto_mode' ? [getModeMetric] : [];
   return [...modeMetrics, ...metricsByType[asset.type]].flatMap(
-    (getMetric) => getMetric(plant, asset) ?? [],
+    (getMetric) => getMetric({ plant, asset, summary }) ?? [],
   );
 }
 
@@ -87,7 +78,7 @@ export function listLiveMetrics(target) {
   return listMetrics(METRICS_BEFORE, target);
 }
 
-/** Like listLiveMetrics, for after a result. A reading that fails isNewReading is left out. */
+/** Like listLiveMetrics, for after a result. A reading that fails isNewReading shows as missing. */
 export function listResultMetrics(target, isNewReading) {
   return listMetrics(METRICS_AFTER, target).map((metric) =>
     metric.reading && isNewReading(metric.reading)

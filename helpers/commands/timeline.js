@@ -2,8 +2,6 @@ import { ASSET_TYPES } from '@mastwatch/functions/domain/assetTypes';
 import { isCommandActive, isCommandQueued } from '@mastwatch/functions/domain/commands/status';
 import { COMMAND_STATUS_SYMBOLS, formatResultState } from './labels';
 
-const COMPLETED_SYMBOL = { icon: 'check', color: 'online' };
-
 function describeDelivery(command) {
   if (command.deliveredAt !== null) return `Fetched by gateway ${command.gatewayId}`;
   return isCommandQueued(command) ? 'Waiting for the gateway' : 'Never fetched by the gateway';
@@ -30,6 +28,14 @@ const STEP_DETAILS = {
   timed_out: () => 'Not acknowledged within 60 seconds',
 };
 
+/** A step on the way to a result gets a tick, except Sent before the gateway's fetch. */
+function getStepSymbol(command, step) {
+  const symbol = COMMAND_STATUS_SYMBOLS[step.status];
+  const isUndelivered = step.status === 'sent' && command.deliveredAt === null;
+  if (!isCommandActive(step) || isUndelivered) return symbol;
+  return { ...symbol, icon: 'check', color: 'online' };
+}
+
 function listUpcomingSteps(command) {
   if (isCommandQueued(command)) return [{ label: 'Acknowledgement' }, { label: 'Result' }];
   return isCommandActive(command) ? [{ label: 'Result' }] : [];
@@ -49,8 +55,7 @@ function createLateStep(command) {
 /** Lists command's steps as {label, detail, timeMs, icon, color}. An upcoming one has only a label. */
 export function listTimelineSteps(command) {
   const pastSteps = command.statusHistory.map((step) => ({
-    ...COMMAND_STATUS_SYMBOLS[step.status],
-    ...(isCommandActive(step) && COMPLETED_SYMBOL),
+    ...getStepSymbol(command, step),
     detail: STEP_DETAILS[step.status](command),
     timeMs: step.changedAt,
   }));

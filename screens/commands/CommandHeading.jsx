@@ -32,7 +32,7 @@ export function CommandHeading({ graphic, title, message, children }) {
         {title}
       </AppText>
       {message ? (
-        <AppText color="textMuted" align="center">
+        <AppText color="textMuted" align="center" style={styles.message}>
           {message}
         </AppText>
       ) : null}
@@ -43,6 +43,7 @@ export function CommandHeading({ graphic, title, message, children }) {
 
 const styles = StyleSheet.create({
   heading: { paddingBottom: SPACE.xs },
+  message: { paddingHorizontal: SPACE.sm },
   graphic: { alignSelf: 'center', marginBottom: SPACE.sm },
   outerRing: { padding: OUTER_RING_WIDTH, borderRadius: RADIUS.pill },
 });

@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/controls/Touchable';
 import { AppText } from '../../components/display/AppText';
-import { Column } from '../../components/layout/Stack';
+import { Row } from '../../components/layout/Stack';
 import { formatCommandName } from '../../helpers/commands/labels';
 import { formatDayAndTime } from '../../helpers/formatTimes';
 import { joinDetails } from '../../helpers/text';
 import { useCommandSiteName, useCurrentCommand } from '../../hooks/commands/useCommands';
 import { useClock } from '../../hooks/useClock';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { SPACE } from '../../theme/tokens';
 import { CommandStatusBadge } from './CommandStatusBadge';
 
@@ -22,7 +21,6 @@ function getStatusNote({ lateResult, failureCause }) {
 export function CommandRow({ command: storedCommand, hasSiteName = false, hasAssetName = true }) {
   const navigation = useNavigation();
   const clock = useClock();
-  const isCompact = useIsCompact();
   const { command, isOverdue } = useCurrentCommand(storedCommand);
   const siteName = useCommandSiteName(command);
   const target = joinDetails(hasSiteName && siteName, hasAssetName && command.assetName);
@@ -31,36 +29,25 @@ export function CommandRow({ command: storedCommand, hasSiteName = false, hasAss
   return (
     <Touchable
       onPress={() => navigation.navigate('CommandTracking', { commandId: command.id })}
-      style={[styles.row, isCompact && styles.compactRow]}
+      style={styles.row}
     >
-      <Column gap="xxs" isFlexible={!isCompact}>
+      <Row gap="xs" justify="space-between" isWrapping>
         <AppText variant="bodyStrong">{formatCommandName(command)}</AppText>
-        {target ? (
-          <AppText variant="caption" numberOfLines={2}>
-            {target}
-          </AppText>
-        ) : null}
-        <AppText variant="caption" color="textMuted">
-          {joinDetails(formatDayAndTime(command.createdAt, clock), command.userName)}
+        <CommandStatusBadge command={command} isOverdue={isOverdue} />
+      </Row>
+      {target ? <AppText variant="caption">{target}</AppText> : null}
+      <AppText variant="caption" color="textMuted">
+        {joinDetails(formatDayAndTime(command.createdAt, clock), command.userName)}
+      </AppText>
+      {statusNote ? (
+        <AppText variant="captionStrong" color="major">
+          {statusNote}
         </AppText>
-        {statusNote ? (
-          <AppText variant="captionStrong" color="major">
-            {statusNote}
-          </AppText>
-        ) : null}
-      </Column>
-      <CommandStatusBadge command={command} isOverdue={isOverdue} />
+      ) : null}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-  },
-  compactRow: { flexDirection: 'column', alignItems: 'flex-start' },
+  row: { gap: SPACE.xxs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

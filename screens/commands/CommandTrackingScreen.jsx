@@ -19,7 +19,7 @@ import { useLiveDocument } from '../../hooks/useLiveData';
 import { CommandHeading, HEADING_GRAPHIC_SIZE, HeadingIcon } from './CommandHeading';
 import { CommandTimeline } from './CommandTimeline';
 import { DeadlineRing, DeadlineText } from './DeadlineCountdown';
-import { ResultStateCard } from './StateCards';
+import { LiveStateCard, ResultStateCard } from './StateCards';
 
 function OutcomeHeading({ command, outcome }) {
   const { icon, color, headline, message, hasCountdown } = outcome;
@@ -73,7 +73,9 @@ function TrackingFooter({ command, canRetry }) {
 
 function CommandProgress({ query }) {
   const clock = useClock();
-  const { command, comparison, outcome, target, canRetry } = useCommandTracking(query.data);
+  const { command, outcome, readingsKind, comparison, target, canRetry } = useCommandTracking(
+    query.data,
+  );
   const siteName = useCommandSiteName(command);
   useOutcomeFeedback(command, outcome.headline);
 
@@ -88,7 +90,8 @@ function CommandProgress({ query }) {
         {() => <OutcomeHeading command={command} outcome={outcome} />}
       </QueryState>
       <CommandTimeline command={command} />
-      {target ? (
+      {readingsKind === 'live' ? <LiveStateCard target={target} /> : null}
+      {readingsKind === 'afterResult' ? (
         <ResultStateCard command={command} target={target} comparison={comparison} />
       ) : null}
       <AppText variant="caption" color="textMuted" align="center">

@@ -24,7 +24,6 @@ function LockSheet({ site, form, onClose }) {
 
   return (
     <Sheet title="Lock for maintenance" subtitle={site.name} onClose={closeUnlessSaving}>
-      <AcknowledgedCommandNotices siteId={site.id} />
       <TextField
         form={form}
         name="reason"
@@ -37,9 +36,10 @@ function LockSheet({ site, form, onClose }) {
         Queued commands are cancelled and new ones refused, except generator stop, until you or an
         Administrator lift the lock.
       </AppText>
+      <AcknowledgedCommandNotices siteId={site.id} />
       <Notice
         title="The site’s own auto-start stays live."
-        message="Isolate the equipment before you work on it."
+        message="Isolate the equipment first."
       />
       {lock && lock.userId !== member.id ? (
         <ErrorText

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { ListRow } from '../../components/layout/ListRow';
 import { ListSection } from '../../components/layout/ListSection';
+import { EmptyRow } from '../../components/layout/PagedRows';
 import { SectionTitle } from '../../components/layout/SectionTitle';
 import { QueryState } from '../../components/states/QueryState';
 import { useCommandHistory } from '../../hooks/commands/useCommands';
@@ -24,11 +24,10 @@ export function RecentCommands({ siteId, assetId }) {
         {(commands) => (
           <ListSection>
             {commands.length === 0 ? (
-              <ListRow
+              <EmptyRow
                 icon="history"
-                iconColor="textMuted"
                 title="No commands yet"
-                titleColor="textMuted"
+                subtitle="Each one is listed here with its outcome."
               />
             ) : null}
             {commands.slice(0, ROW_COUNT).map((command) => (

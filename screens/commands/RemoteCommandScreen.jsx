@@ -1,8 +1,8 @@
 import { ACTIONS, SETPOINT_RANGE_C } from '@mastwatch/functions/domain/commands/actions';
 import { getReading } from '@mastwatch/functions/domain/readings';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { clamp } from 'es-toolkit';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Screen } from '../../components/layout/Screen';
 import { QueryState } from '../../components/states/QueryState';
 import { DeletedState } from '../../components/states/StateViews';
@@ -43,9 +43,13 @@ function CommandConfirmation({ site, asset, action, plant, isPlantLive, retriedS
     isPlantLive,
   });
 
-  useEffect(() => {
-    if (acceptedCommandId) navigation.replace('CommandTracking', { commandId: acceptedCommandId });
-  }, [acceptedCommandId, navigation]);
+  // replace acts on the top screen, so it waits while another screen covers this one.
+  useFocusEffect(
+    useCallback(() => {
+      if (!acceptedCommandId) return;
+      navigation.replace('CommandTracking', { commandId: acceptedCommandId });
+    }, [acceptedCommandId, navigation]),
+  );
 
   const { label, hasSetpoint } = ACTIONS[action];
   const parameters = hasSetpoint ? { setpointC } : {};
@@ -60,7 +64,7 @@ function CommandConfirmation({ site, asset, action, plant, isPlantLive, retriedS
       key={[phase, commandName, ...warnings].join()}
       phase={phase}
       isRefused={refusal !== null}
-      warningCount={warnings.length}
+      warnings={warnings}
       title={commandName}
       subtitle={targetName}
       onSend={() => send(parameters)}
@@ -85,7 +89,7 @@ function CommandConfirmation({ site, asset, action, plant, isPlantLive, retriedS
           isDisabled={phase !== 'ready'}
         />
       ) : null}
-      {warningNotices}
+      {phase === 'blocked' ? null : warningNotices}
     </Screen>
   );
 }

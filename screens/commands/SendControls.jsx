@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/display/AppText';
 import { Sheet } from '../../components/sheets/Sheet';
-import { formatCount } from '../../helpers/formatNumbers';
+import { formatWarningLabels } from '../../helpers/commands/warningMessages';
 import { joinDetails } from '../../helpers/text';
 import { useColors } from '../../hooks/useColors';
 import { HOLD_BUTTON_STYLE, HoldButton } from './HoldButton';
@@ -21,11 +21,11 @@ const PHASE_TEXTS = {
 };
 
 /** On a small screen, a refusal or a warning can be scrolled out of view while the button is not. */
-function getReminder({ phase, isRefused, warningCount }) {
+function getReminder({ phase, isRefused, warnings }) {
   if (phase !== 'ready') return '';
   return joinDetails(
     isRefused && 'Not sent',
-    warningCount > 0 && `Holding accepts ${formatCount(warningCount, 'warning')} above`,
+    warnings.length > 0 && `Holding accepts: ${formatWarningLabels(warnings)}`,
   );
 }
 
@@ -49,18 +49,10 @@ function BusyIndicator({ label }) {
  * The footer of Remote command, for a phase of useSendCommand. title, subtitle and children fill
  * the confirmation that replaces the hold for a screen reader.
  */
-export function SendControls({
-  phase,
-  isRefused,
-  warningCount,
-  title,
-  subtitle,
-  onSend,
-  children,
-}) {
+export function SendControls({ phase, isRefused, warnings, title, subtitle, onSend, children }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const { busyLabel, caption } = PHASE_TEXTS[phase];
-  const reminder = getReminder({ phase, isRefused, warningCount });
+  const reminder = getReminder({ phase, isRefused, warnings });
   const closeSheet = () => setIsConfirming(false);
 
   function sendFromSheet() {

@@ -73,11 +73,9 @@ function WaitingCard() {
   );
 }
 
-/** The readings that are newer than a reported success; the live state after any other ending. */
+/** The readings of target, {action, asset, plant, lastSeenAt}, that are newer than command's result. */
 export function ResultStateCard({ command, target, comparison }) {
   const result = getGatewayResult(command);
-  if (result?.status !== 'succeeded') return <LiveStateCard target={target} />;
-
   const metrics = listResultMetrics(target, (reading) =>
     isReadingAfter(reading, target.lastSeenAt, result.receivedAt),
   );

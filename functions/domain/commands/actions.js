@@ -50,7 +50,7 @@ export const ACTIONS = {
       },
       cooling_down: {
         label: 'cooling down',
-        headline: 'Generator is cooling down',
+        headline: 'Cool-down has begun',
         pointValues: [RUN_STATE.coolingDown, RUN_STATE.stopped],
       },
     },

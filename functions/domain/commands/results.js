@@ -3,6 +3,9 @@ import { SECOND_MS } from '../time.js';
 import { ACTIONS } from './actions.js';
 import { getStatusTime } from './status.js';
 
+/** A controller that works in °F rounds a setpoint. Enumerated values differ by at least 1. */
+const VALUE_TOLERANCE = 0.5;
+
 /** Returns the gateway's {status, resultState, error, receivedAt}, late or not; null if none. */
 export function getGatewayResult(command) {
   if (command.lateResult) return command.lateResult;
@@ -41,6 +44,18 @@ function listRequestedValues({ action, parameters }) {
   return Object.values(results).flatMap((result) => result.pointValues);
 }
 
+function includesValue(values, value) {
+  return values.some((candidate) => Math.abs(candidate - value) < VALUE_TOLERANCE);
+}
+
+/** Whether resultState is a state that command asked for. */
+export function isRequestedState(command, resultState) {
+  const definition = getResultDefinition(command.action, resultState);
+  if (!definition) return false;
+  const { setpointC } = command.parameters;
+  return setpointC === undefined || includesValue(definition.pointValues, setpointC);
+}
+
 /**
  * Compares the success that the gateway reported for command with the site's readings document.
  * Returns waiting, agrees or disagrees, or null when there is nothing to compare.
@@ -55,5 +70,5 @@ export function compareResultWithReadings(command, { points, lastSeenAt }) {
   const expectedValues =
     getResultDefinition(command.action, result.resultState)?.pointValues ??
     listRequestedValues(command);
-  return expectedValues.includes(reading.value) ? 'agrees' : 'disagrees';
+  return includesValue(expectedValues, reading.value) ? 'agrees' : 'disagrees';
 }

@@ -20,6 +20,7 @@ function applyAnswer(command, answer, nowMs) {
 const sent = {
   ...createQueuedStatus(0),
   action: 'start',
+  parameters: {},
   assetType: 'generator',
   gatewayId: 'GW-0042',
 };
@@ -107,4 +108,14 @@ test.each([
   ['Result due within 4\u00A0min 50\u00A0s', acknowledged, 11_000],
 ])('the countdown reads "%s"', (expectedText, command, nowMs) => {
   expect(formatTimeLeft(command, nowMs)).toBe(expectedText);
+});
+
+test.each([
+  ['23.9', 'Setpoint is 23.9 °C'],
+  ['26', 'Unexpected state'],
+])('a request for 24 °C that reports %s has the headline "%s"', (resultState, expectedHeadline) => {
+  const request = { ...sent, action: 'set_temperature', parameters: { setpointC: 24 } };
+  const command = applyAnswer(request, { status: 'succeeded', resultState }, 2_000);
+
+  expect(describeOutcome(command, CONTEXT).headline).toBe(expectedHeadline);
 });
