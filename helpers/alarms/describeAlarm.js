@@ -44,9 +44,10 @@ export function formatAlarmHeadline(alarm, site) {
   return `${ALARM_TYPES[alarm.type].label} at ${siteName}`;
 }
 
-/** Returns the asset's name, or why an offline alarm is critical. */
+/** Names the equipment behind an alarm, or says why an offline alarm is critical. */
 export function getAlarmSource({ type, severity, assetName }) {
-  return type === 'offline' && severity === 'critical' ? 'was on battery' : assetName;
+  if (type !== 'offline') return assetName;
+  return severity === 'critical' ? 'Was on battery' : 'Gateway';
 }
 
 function describeClearCondition(alarm, { organisation, asset }) {

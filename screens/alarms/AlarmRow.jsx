@@ -33,7 +33,7 @@ function StatusLine({ icon, text }) {
   );
 }
 
-function AlarmSummary({ alarm }) {
+function AlarmSummary({ alarm, hasSiteName }) {
   const site = useSite(alarm.siteId);
   const clock = useDataClock();
   const reading = useCurrentLevel(alarm);
@@ -56,7 +56,7 @@ function AlarmSummary({ alarm }) {
       </Row>
       <Row gap="sm" align="baseline">
         <AppText variant="caption" color="textMuted" style={styles.fill}>
-          {joinDetails(getAlarmSiteName(alarm, site), getAlarmSource(alarm))}
+          {joinDetails(hasSiteName && getAlarmSiteName(alarm, site), getAlarmSource(alarm))}
         </AppText>
         {alarm.isOpen ? (
           <AppText
@@ -81,7 +81,7 @@ function AlarmSummary({ alarm }) {
 }
 
 /** A row of a ListSection or a VirtualList. Without onPress it opens the alarm's sheet itself. */
-export function AlarmRow({ alarm, leading, onPress, ...touchableProps }) {
+export function AlarmRow({ alarm, hasSiteName = true, leading, onPress, ...touchableProps }) {
   const [openedAlarm, setOpenedAlarm] = useState(null);
   return (
     <>
@@ -91,7 +91,7 @@ export function AlarmRow({ alarm, leading, onPress, ...touchableProps }) {
         style={styles.row}
       >
         {leading ?? <AlarmIcon alarm={alarm} />}
-        <AlarmSummary alarm={alarm} />
+        <AlarmSummary alarm={alarm} hasSiteName={hasSiteName} />
       </Touchable>
       {openedAlarm ? (
         <AlarmSheet initialAlarm={openedAlarm} onClose={() => setOpenedAlarm(null)} />

@@ -1,5 +1,4 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { upperFirst } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { TextButton } from '../../components/controls/TextButton';
 import { AppText } from '../../components/display/AppText';
@@ -43,7 +42,7 @@ function AlarmStatus({ alarm, clock }) {
       <Row gap="sm">
         <Badge {...SEVERITY_SYMBOLS[alarm.severity]} />
         <AppText variant="caption" color="textMuted" style={styles.details}>
-          {upperFirst(details)}
+          {details}
         </AppText>
       </Row>
       {alarm.isOpen ? null : (
