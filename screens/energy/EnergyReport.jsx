@@ -10,7 +10,7 @@ import { FuelAndSolarCard } from './FuelAndSolarCard';
 import { GenerationCard } from './GenerationCard';
 import { SiteRankings } from './SiteRankings';
 
-const SKELETON_HEIGHTS = [480, 96];
+const SKELETON_HEIGHTS = [440, 96];
 
 function FiguresTime({ report, previousName }) {
   const time = formatRecentTime(report.computedAt, useClock(MINUTE_MS));

@@ -1,6 +1,7 @@
 import { getDayStartMs, getLocalDate } from '@mastwatch/functions/domain/time';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment-timezone';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { rollUpEnergy, storeEnergyHour } from '../support/energyFixtures';
 import { createAdmin, createGroup, createMember, createSite } from '../support/fixtures';
@@ -84,7 +85,7 @@ test('shows 21:05Z on 2 May on 3 May in Nairobi, on a phone in Los Angeles', asy
 test('reads a touched hour without data as a gap', async () => {
   await openEnergy();
 
-  fireGestureHandler(getByGestureTestId('chart-tap'), [{ x: 200 }]);
+  fireGestureHandler(getByGestureTestId('chart-tap'), [{ state: State.ACTIVE, x: 200 }]);
 
   expect(await screen.findByLabelText('Grid: —')).toBeOnTheScreen();
 });

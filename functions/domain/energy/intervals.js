@@ -25,19 +25,18 @@ function limitSpread(amount) {
   return amount.startMs < startMs ? { ...amount, startMs } : amount;
 }
 
-function buildIntervals(amounts, hours) {
-  const intervals = {};
-  for (const { startMs, endMs } of hours) {
-    for (const amount of amounts) {
-      const share = getSpanShare(amount, startMs, endMs);
-      if (share === null) continue;
-      const { source, field } = amount;
-      const key = `${source ?? 'load'}_${startMs}`;
-      intervals[key] ??= { start: startMs, source };
-      intervals[key][field] = (intervals[key][field] ?? 0) + share;
-    }
+/** Adds amount to the intervals of the hours that it overlaps. hours are consecutive. */
+function addAmount(hours, amount) {
+  const { source, field } = amount;
+  const firstIndex = Math.floor((amount.startMs - hours[0].startMs) / HOUR_MS);
+  for (let index = firstIndex; hours[index]?.startMs <= amount.endMs; index += 1) {
+    const { startMs, endMs, intervals } = hours[index];
+    const share = getSpanShare(amount, startMs, endMs);
+    if (share === null) continue;
+    const key = `${source ?? 'load'}_${startMs}`;
+    intervals[key] ??= { start: startMs, source };
+    intervals[key][field] = (intervals[key][field] ?? 0) + share;
   }
-  return intervals;
 }
 
 /**
@@ -49,10 +48,11 @@ export function spreadOverDays(energyAmounts, timeZone) {
   const amounts = energyAmounts.map(limitSpread);
   const startDate = getLocalDate(minBy(amounts, (amount) => amount.startMs).startMs, timeZone);
   const endDate = getLocalDate(maxBy(amounts, (amount) => amount.endMs).endMs, timeZone);
-  return listDates(startDate, endDate)
-    .map((date) => ({
-      date,
-      intervals: buildIntervals(amounts, getCachedHours({ date, timeZone })),
-    }))
-    .filter(({ intervals }) => Object.keys(intervals).length > 0);
+
+  const days = listDates(startDate, endDate).map((date) => ({ date, intervals: {} }));
+  const hours = days.flatMap(({ date, intervals }) =>
+    getCachedHours({ date, timeZone }).map((hour) => ({ ...hour, intervals })),
+  );
+  for (const amount of amounts) addAmount(hours, amount);
+  return days.filter(({ intervals }) => Object.keys(intervals).length > 0);
 }

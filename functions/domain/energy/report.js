@@ -8,7 +8,7 @@ import { getMonth, getPreviousRange } from './dateRanges.js';
 import { listLocalHours } from './intervals.js';
 import { getDateKey, getTotals, scaleRow } from './series.js';
 
-export const RANKED_FIELDS = ['fuelLitres', 'runHours', 'consumedKwh'];
+const RANKED_FIELDS = ['fuelLitres', 'runHours', 'consumedKwh'];
 const RANKING_LENGTH = 10;
 
 function planRange({ startDate, endDate }) {

@@ -38,6 +38,12 @@ test('energy of the sample fleet', async ({ page }) => {
   await getText(page, 'Renewable').evaluate((label) => label.scrollIntoView());
   await captureScreen(page, 'energy-rankings');
 
+  await pressControl(page, /run hours/);
+  await expect(getControl(page, 'Back')).toBeVisible();
+  await expect(getControl(page, 'Loading', 'progressbar')).toBeHidden();
+  await captureReport(page, 'energy-site');
+  await pressControl(page, 'Back');
+
   await pressControl(page, 'Month', 'tab');
   await captureReport(page, 'energy-month');
   for (const [name, control, role] of [
@@ -66,7 +72,7 @@ test('energy states', async ({ page }) => {
   ]);
   await rollUpEnergy();
   await pressControl(page, 'Week', 'tab');
-  await getText(page, LONG_NAME).scrollIntoViewIfNeeded();
+  await getControl(page, /run hours/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'energy-long-name');
 
   await pressControl(page, 'Showing: All sites');
