@@ -9,6 +9,8 @@ export function formatReading(definition, reading) {
 
 /** Returns the {value, unit} texts of an estimate in hours, which may be null. */
 export function formatEstimatedHours(hours) {
+  if (hours !== null && hours < 1)
+    return { value: formatNumber(Math.floor(hours * 60)), unit: 'min' };
   return { value: formatNumber(hours, hours < 10 ? 1 : 0), unit: 'h' };
 }
 

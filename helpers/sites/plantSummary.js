@@ -1,6 +1,7 @@
 import { getRatedCapacity } from '@mastwatch/functions/domain/assetTypes';
 import { getBackupHours } from '@mastwatch/functions/domain/backupTime';
 import { RUN_STATE } from '@mastwatch/functions/domain/points';
+import { isGeneratorRunning } from '@mastwatch/functions/domain/powerSource';
 import { combineReadings, listAssets, listReadings } from '@mastwatch/functions/domain/readings';
 import { mean, sum, sumBy } from 'es-toolkit';
 
@@ -18,6 +19,10 @@ const getHighest = (values) => Math.max(...values);
 
 function getOverallRunState(states) {
   return RUN_STATE_PRECEDENCE.find((state) => states.includes(state));
+}
+
+function countFaults(states) {
+  return states.filter((state) => state === RUN_STATE.fault).length;
 }
 
 /** Weights each bank's charge by its rated capacity, or equally when a rating is missing. */
@@ -47,7 +52,9 @@ export function getPlantSummary(plant) {
       power: combinePoint('power_kw', sum),
     })),
     generator: summarizeAssets(plant, 'generator', (combinePoint) => ({
+      isRunning: isGeneratorRunning(plant),
       runState: combinePoint('run_state', getOverallRunState),
+      faults: combinePoint('run_state', countFaults),
       power: combinePoint('power_kw', sum),
       fuel: combinePoint('fuel_pct', getLowest),
     })),

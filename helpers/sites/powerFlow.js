@@ -53,19 +53,22 @@ function buildMainsNode(mains) {
 
 function buildGeneratorNode(generator) {
   const [runState, power] = omitSupersededReadings(generator.runState, generator.power);
-  const isRunning = runState?.value === RUN_STATE.running;
+  const hasOneGenerator = generator.assets.length === 1;
+  const isRunning = generator.isRunning || runState?.value === RUN_STATE.running;
   const isStateShown = runState && !(isRunning && power);
   const node = {
     ...ASSET_TYPE_SYMBOLS.generator,
     id: 'generator',
-    label: generator.assets.length > 1 ? `${generator.assets.length} generators` : 'Generator',
+    label: hasOneGenerator ? 'Generator' : `${generator.assets.length} generators`,
     value: isStateShown
       ? describeRunState(runState).label
       : formatReading(POINTS.generator.power_kw, power),
     direction: runState && !isRunning ? null : getSourceDirection(power, isRunning),
     isStale: isEveryReadingStale(runState, power),
   };
-  return runState?.value === RUN_STATE.fault ? { ...node, ...FAULT_FIELDS } : node;
+  if (isRunning || runState?.value !== RUN_STATE.fault) return node;
+  const value = hasOneGenerator ? node.value : `${generator.faults.value} in fault`;
+  return { ...node, ...FAULT_FIELDS, value };
 }
 
 function buildSolarNode({ power }) {

@@ -13,7 +13,7 @@ const UNDER_MAINTENANCE = 'maintenance';
 
 export const NO_FILTERS = { query: '', groupId: ALL_GROUPS, status: null, alarmType: null };
 
-export const MAINTENANCE_SYMBOL = { label: 'Under maintenance', icon: 'wrench', color: 'minor' };
+export const MAINTENANCE_SYMBOL = { label: 'Under maintenance', icon: 'lock', color: 'minor' };
 
 export const STATUS_OPTIONS = [
   { value: null, label: 'Any status', icon: 'circle-multiple-outline', color: 'textMuted' },

@@ -12,6 +12,8 @@ import { findPointAlarm, listAlarmBadges } from '../../helpers/sites/siteAlarms'
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { ASSET_TYPE_SYMBOLS } from '../../theme/symbols';
 
+const MAX_SIDE_BADGE_COUNT = 2;
+
 function Gauge({ gauge, color }) {
   const text = formatQuantity(gauge);
   const segment = {
@@ -39,7 +41,7 @@ function Gauge({ gauge, color }) {
 
 /** The gauge, state and key figures of asset, above children. state is from useSiteState. */
 export function AssetOverviewCard({ asset, state: { plant, readings, alarms }, children }) {
-  const isCompact = useIsCompact(375);
+  const isCompact = useIsCompact();
   const { gauge, state, metrics, staleSince } = getAssetOverview(asset, plant, readings);
   const gaugeAlarm = findPointAlarm(alarms, [asset], gauge.point);
   const alarmBadges = listAlarmBadges(alarms.filter((alarm) => alarm.assetId === asset.id));
@@ -49,14 +51,15 @@ export function AssetOverviewCard({ asset, state: { plant, readings, alarms }, c
     ...alarmBadges,
     staleSince && { icon: 'clock-outline', label: `As of ${formatAge(staleSince, plant.nowMs)}` },
   ].filter(Boolean);
+  const hasBadgesOnTop = isCompact || badges.length > MAX_SIDE_BADGE_COUNT;
 
   return (
     <Card gap="lg">
-      {isCompact ? <BadgeRow badges={badges} /> : null}
+      {hasBadgesOnTop ? <BadgeRow badges={badges} /> : null}
       <Row gap="lg">
         <Gauge gauge={gauge} color={gaugeAlarm?.severity ?? ASSET_TYPE_SYMBOLS[asset.type].color} />
         <Column isFlexible>
-          {isCompact ? null : <BadgeRow badges={badges} />}
+          {hasBadgesOnTop ? null : <BadgeRow badges={badges} />}
           <MetricRow>
             {metrics.map(({ label, value, unit, isStale }) => (
               <Metric

@@ -23,7 +23,11 @@ function LiveReadings({ site, state }) {
   return (
     <>
       <PowerFlowCard site={site} state={state} flow={flow} />
-      <SiteTiles tiles={listSiteTiles(summary, { ...state, clock })} />
+      <SiteTiles
+        tiles={listSiteTiles(summary, { ...state, clock })}
+        plant={state.plant}
+        alarms={state.alarms}
+      />
     </>
   );
 }

@@ -23,7 +23,12 @@ function AlarmRows({ query }) {
         query={query}
         empty={NO_ALARMS}
         renderRow={(alarm) => (
-          <AlarmRow key={alarm.id} alarm={alarm} onPress={() => setOpenedAlarm(alarm)} />
+          <AlarmRow
+            key={alarm.id}
+            alarm={alarm}
+            hasSiteName={false}
+            onPress={() => setOpenedAlarm(alarm)}
+          />
         )}
       />
       {openedAlarm ? (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
 import { Quantity } from '../../components/display/Metric';
@@ -8,10 +8,11 @@ import { ProgressBar } from '../../components/display/ProgressBar';
 import { Card } from '../../components/layout/Card';
 import { CardGrid } from '../../components/layout/CardGrid';
 import { Row } from '../../components/layout/Stack';
-import { OptionSheet } from '../../components/sheets/OptionSheet';
+import { Sheet } from '../../components/sheets/Sheet';
 import { formatQuantity } from '../../helpers/formatNumbers';
 import { SEVERITY_SYMBOLS } from '../../theme/symbols';
 import { SPACE } from '../../theme/tokens';
+import { AssetRow } from './AssetRow';
 
 function Tile({ tile, onPress }) {
   const { title, value, unit, percent, details, severity, isStale } = tile;
@@ -46,29 +47,30 @@ function Tile({ tile, onPress }) {
       {percent === null ? null : (
         <ProgressBar percent={percent} color={isStale ? 'offline' : (severity ?? tile.color)} />
       )}
-      <Row gap="sm" justify="space-between" isWrapping style={styles.details}>
+      <View style={styles.details}>
         {details.map((detail) => (
           <AppText key={detail} variant="caption" color="textMuted" style={styles.detail}>
             {detail}
           </AppText>
         ))}
-      </Row>
+      </View>
     </Card>
   );
 }
 
 /** tiles is from listSiteTiles. A tile opens its asset at that trend, asking which when it has several. */
-export function SiteTiles({ tiles }) {
+export function SiteTiles({ tiles, plant, alarms }) {
   const navigation = useNavigation();
   const [ambiguousTile, setAmbiguousTile] = useState(null);
 
-  function openAsset({ assets, point }, assetId) {
-    navigation.navigate('AssetDetail', { siteId: assets[0].siteId, assetId, point });
+  function openAsset(asset, point) {
+    setAmbiguousTile(null);
+    navigation.navigate('AssetDetail', { siteId: asset.siteId, assetId: asset.id, point });
   }
 
   function openTile(tile) {
     if (tile.assets.length > 1) setAmbiguousTile(tile);
-    else openAsset(tile, tile.assets[0].id);
+    else openAsset(tile.assets[0], tile.point);
   }
 
   return (
@@ -79,16 +81,19 @@ export function SiteTiles({ tiles }) {
         ))}
       </CardGrid>
       {ambiguousTile ? (
-        <OptionSheet
-          title="Open an asset"
-          options={ambiguousTile.assets.map(({ id, name, serial }) => ({
-            value: id,
-            label: name,
-            description: serial,
-          }))}
-          onSelect={(assetId) => openAsset(ambiguousTile, assetId)}
-          onClose={() => setAmbiguousTile(null)}
-        />
+        <Sheet title={ambiguousTile.title} onClose={() => setAmbiguousTile(null)}>
+          <View style={styles.sheetRows}>
+            {ambiguousTile.assets.map((asset) => (
+              <AssetRow
+                key={asset.id}
+                asset={asset}
+                plant={plant}
+                alarms={alarms}
+                onPress={() => openAsset(asset, ambiguousTile.point)}
+              />
+            ))}
+          </View>
+        </Sheet>
       ) : null}
     </>
   );
@@ -97,6 +102,12 @@ export function SiteTiles({ tiles }) {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, paddingVertical: SPACE.md + SPACE.xxs },
   title: { flex: 1 },
-  details: { rowGap: 0 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
   detail: { flexShrink: 1 },
+  sheetRows: { marginHorizontal: -SPACE.lg },
 });

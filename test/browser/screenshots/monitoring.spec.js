@@ -169,6 +169,11 @@ test('a large off-grid site with long names', async ({ page }) => {
   await captureWhenVisible(page, getText(page, 'Assets'), 'site-detail-large');
   await pressControl(page, 'Pin');
   await captureAt(page, '3 batteries', 'site-detail-large-tiles');
+  await pressControl(page, /^3 batteries/);
+  await captureScreen(page, 'site-detail-batteries');
+  await openRow(page, 'Battery bank C');
+  await captureWhenVisible(page, getChart(page), 'asset-battery-discharging');
+  await pressControl(page, 'Back');
   await pressControl(page, 'Activity', 'tab');
   await pressControl(page, 'Add note');
   await pressControl(page, 'Save note');

@@ -1,6 +1,7 @@
 import { ASSET_TYPES } from '@mastwatch/functions/domain/assetTypes';
 import { listAssetDetails } from '../../../helpers/assets/assetDetails';
 import { getAssetOverview, summarizeAsset } from '../../../helpers/assets/assetOverview';
+import { formatEstimatedHours } from '../../../helpers/assets/formatReadings';
 import { buildPlant, normalizeSpaces } from './builders';
 
 function buildOverview(device) {
@@ -45,6 +46,17 @@ describe('getAssetOverview', () => {
     });
 
     expect(state).toEqual({ label: 'Running', color: 'textMuted' });
+  });
+});
+
+describe('formatEstimatedHours', () => {
+  test.each([
+    [0.52, { value: '31', unit: 'min' }],
+    [6.42, { value: '6.4', unit: 'h' }],
+    [44.2, { value: '44', unit: 'h' }],
+    [null, { value: '—', unit: 'h' }],
+  ])('formats %s as %j', (hours, expectedQuantity) => {
+    expect(formatEstimatedHours(hours)).toEqual(expectedQuantity);
   });
 });
 

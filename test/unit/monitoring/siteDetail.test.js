@@ -80,6 +80,24 @@ describe('buildPowerFlow', () => {
     expect(buildFlow({ type, values }).sources[0]).toMatchObject(expectedNode);
   });
 
+  test('counts the faulty ones of several generators', () => {
+    const flow = buildFlow(
+      { type: 'generator', values: { run_state: 4 } },
+      { type: 'generator', values: { run_state: 0 } },
+    );
+
+    expect(flow.sources[0].value).toBe('1 in fault');
+  });
+
+  test('shows the output of a generator without a run state beside a stopped one', () => {
+    const flow = buildFlow(
+      { type: 'generator', values: { run_state: 0 } },
+      { type: 'generator', values: { power_kw: 5 } },
+    );
+
+    expect(flow.sources[0]).toMatchObject({ value: '5.0 kW', direction: 'toBus' });
+  });
+
   test('shows the running one of two generators', () => {
     const flow = buildFlow(
       { type: 'generator', values: { run_state: 4, power_kw: 0 } },
