@@ -18,6 +18,9 @@ export const DELETION_TIMEOUT_SECONDS = 300;
 
 const PAGE_SIZE = 500;
 
+/** Trend documents are large, and deleted documents count towards a commit's limit of 10 MiB. */
+const TREND_PAGE_SIZE = 10;
+
 export function getDeletionJobsRef() {
   return database.collection('deletionJobs');
 }
@@ -46,8 +49,8 @@ async function cleanUpGroup(job) {
   } while (siteCount === PAGE_SIZE);
 }
 
-async function writeEachMatch(query, addWrite) {
-  for await (const snapshots of readPages(query.select(), PAGE_SIZE)) {
+async function writeEachMatch(query, addWrite, pageSize = PAGE_SIZE) {
+  for await (const snapshots of readPages(query.select(), pageSize)) {
     const batch = database.batch();
     for (const { ref } of snapshots) addWrite(batch, ref);
     await batch.commit();
@@ -64,7 +67,7 @@ async function cleanUpSite({ orgId, targetId: siteId, targetName: siteName }) {
     writeEachMatch(querySiteDocuments('alarms'), markDocument),
     writeEachMatch(querySiteDocuments('commands'), markDocument),
     writeEachMatch(querySiteDocuments('siteNotes'), deleteDocument),
-    writeEachMatch(querySiteDocuments('trends'), deleteDocument),
+    writeEachMatch(querySiteDocuments('trends'), deleteDocument, TREND_PAGE_SIZE),
     writeEachMatch(
       getCollectionRef(orgId, 'users').where('pinnedSiteIds', 'array-contains', siteId),
       (batch, ref) => batch.update(ref, { pinnedSiteIds: FieldValue.arrayRemove(siteId) }),

@@ -3,6 +3,7 @@ import { writeAuditEntry } from '../common/audit.js';
 import { defineMemberCallable } from '../common/callables.js';
 import { database } from '../common/database.js';
 import { isWritePlan } from '../domain/imports/plans.js';
+import { normalizeText } from '../domain/normalizeText.js';
 import { importSchema } from '../domain/schemas/imports.js';
 import { describeRecords } from './auditTargets.js';
 
@@ -28,10 +29,10 @@ export function defineImportCallable({ planImport, writePlans }) {
   );
 }
 
-/** Lists the text that rows, which are not validated yet, hold in any of fields. */
+/** Lists the text in fields of unvalidated rows, normalised as the schemas will store it. */
 export function listRowTexts(rows, fields) {
   const values = rows.flatMap((row) => fields.map((field) => row?.[field]));
-  return values.filter((value) => typeof value === 'string');
+  return values.filter((value) => typeof value === 'string').map(normalizeText);
 }
 
 /**

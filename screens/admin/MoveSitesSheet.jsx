@@ -39,7 +39,7 @@ export function MoveSitesSheet({ siteIds, onMoved, onClose }) {
   return (
     <Sheet
       title="Move to a group"
-      subtitle="A site’s group decides which Operators control it."
+      subtitle="Operators control the sites in their groups."
       isScrollable={false}
       onClose={closeUnlessRunning}
     >

@@ -1,3 +1,4 @@
+import { isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
 import { getPointDefinition } from '../points.js';
 import { getComparisonKey } from '../text.js';
@@ -8,18 +9,28 @@ export const MAX_VALUE_MAP_SIZE = 32;
 const MAX_FACTOR = 1_000_000;
 
 /** The shape of an entry. findEntryIssue has the rules that depend on the asset. */
-export const pointMapEntrySchema = z.object({
-  sourcePoint: createTextSchema({ label: 'Device point name', maxLength: 80 }),
-  point: z.string({ error: 'Choose a reading.' }),
-  scale: makeNullable(
-    createNumberSchema({ label: 'Scale', min: -MAX_FACTOR, max: MAX_FACTOR }).refine(
-      (scale) => scale !== 0,
-      describeRule('must not be 0', 'Scale cannot be 0.'),
+export const pointMapEntrySchema = z.object(
+  {
+    sourcePoint: createTextSchema({ label: 'Device point name', maxLength: 80 }),
+    point: z.string({ error: 'Choose a reading.' }),
+    scale: makeNullable(
+      createNumberSchema({ label: 'Scale', min: -MAX_FACTOR, max: MAX_FACTOR }).refine(
+        (scale) => scale !== 0,
+        describeRule('must not be 0', 'Scale cannot be 0.'),
+      ),
     ),
-  ),
-  offset: makeNullable(createNumberSchema({ label: 'Offset', min: -MAX_FACTOR, max: MAX_FACTOR })),
-  valueMap: makeNullable(z.record(z.string(), z.number())),
-});
+    offset: makeNullable(
+      createNumberSchema({ label: 'Offset', min: -MAX_FACTOR, max: MAX_FACTOR }),
+    ),
+    valueMap: makeNullable(
+      z.custom(
+        isPlainObject,
+        describeRule('must be an object', 'Each device value must be paired with a state.'),
+      ),
+    ),
+  },
+  { error: 'Each mapped point needs a device point name and a reading.' },
+);
 
 function hasValueMap({ valueMap }) {
   return Object.keys(valueMap ?? {}).length > 0;
@@ -45,7 +56,8 @@ function findEnumerationIssue({ scale, offset, valueMap }, { label, stateLabels 
       userMessage: `${label} can have at most ${MAX_VALUE_MAP_SIZE} device values.`,
     };
   }
-  if (!pairs.every(([key, state]) => isCanonicalNumberText(key) && state in stateLabels)) {
+  const isState = (state) => Number.isInteger(state) && state >= 0 && state < stateLabels.length;
+  if (!pairs.every(([key, state]) => isCanonicalNumberText(key) && isState(state))) {
     return {
       field: 'valueMap',
       requirement: `must map numbers to integers in [0, ${stateLabels.length - 1}]`,

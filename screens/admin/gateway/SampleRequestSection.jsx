@@ -20,7 +20,7 @@ export function SampleRequestSection({ endpointUrl, gatewayId, gatewayKey, asset
     <>
       <SectionTitle title="Sample request" />
       <Card>
-        <AppText variant="caption" color="textMuted">{`${instruction} ${effect}`}</AppText>
+        <AppText variant="caption" color="textMuted">{`${instruction}\n${effect}`}</AppText>
         <CodeBlock text={request} isScrollable />
         <Button
           kind="secondary"

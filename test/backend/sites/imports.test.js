@@ -88,6 +88,15 @@ describe('importSites', () => {
     expect(errors).toMatchObject([{ field: 'gatewayId', code: 'gateway_id_in_use' }]);
   });
 
+  test('refuses a gatewayId that differs from one in use only by a no-break space', async () => {
+    await createSite(admin, { gatewayId: 'GW 7' });
+
+    const rows = [{ code: 'S7', gatewayId: 'GW\u00A07' }];
+    const { errors } = await admin.call('importSites', { rows });
+
+    expect(errors).toMatchObject([{ code: 'gateway_id_in_use' }]);
+  });
+
   test('refuses a new gatewayId during an active command', async () => {
     const site = await createOnlineSite(admin);
     await startGenerator(admin, site);

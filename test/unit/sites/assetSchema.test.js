@@ -73,7 +73,8 @@ describe('pointMap', () => {
     [{ ...FUEL_ENTRY, valueMap: { 1: 1 } }, 'valueMap'],
     [{ ...STATE_ENTRY, valueMap: { 8: 5 } }, 'valueMap'],
     [{ ...STATE_ENTRY, valueMap: { 8: 0.5 } }, 'valueMap'],
-    [{ ...STATE_ENTRY, valueMap: { __name__: 1 } }, 'valueMap'],
+    [{ ...STATE_ENTRY, valueMap: JSON.parse('{"__proto__": 1}') }, 'valueMap'],
+    [{ ...STATE_ENTRY, valueMap: { 8: 'length' } }, 'valueMap'],
     [{ sourcePoint: 'EngineState', point: 'run_state', scale: 2 }, 'scale'],
   ])('refuses the entry %j at its %s', (entry, field) => {
     expect(validateAsset({ pointMap: [entry] }).error.field).toBe(`pointMap.0.${field}`);
