@@ -6,6 +6,13 @@ export function getFunctionUrl(functionName) {
   return `${origin}/${PROJECT_ID}/${FUNCTIONS_REGION}/${functionName}`;
 }
 
+/** Has the emulator start a callable's process, which takes about 2 s. Returns whether it did. */
+export async function loadFunction(functionName) {
+  const headers = { connection: 'close' };
+  const response = await fetch(getFunctionUrl(functionName), { method: 'OPTIONS', headers });
+  return response.ok;
+}
+
 /** Posts body as JSON and returns {status, headers, body}, whatever the status. */
 export async function postJson(url, body, { bearerToken, signal } = {}) {
   const response = await fetch(url, {

@@ -1,5 +1,5 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import { getFunctionUrl } from '../client/http.js';
+import { loadFunction } from '../client/http.js';
 import { EMULATOR_PORTS, PROJECT_ID } from '../emulatorConfig.js';
 import { CommandError, startService } from './supervisor.js';
 
@@ -17,12 +17,6 @@ async function writeLanConfig() {
   const config = JSON.parse(await readFile(CONFIG_PATH, 'utf8'));
   for (const emulatorName of EMULATOR_NAMES) config.emulators[emulatorName].host = '0.0.0.0';
   await writeFile(LAN_CONFIG_PATH, JSON.stringify(config, null, 2));
-}
-
-/** The CLI reports that it is ready even when functions/ failed to load. */
-async function areFunctionsLoaded() {
-  const response = await fetch(getFunctionUrl('getServerTime'), { method: 'OPTIONS' });
-  return response.ok;
 }
 
 /**
@@ -58,7 +52,9 @@ export async function startEmulators({ isLan = false } = {}) {
       if (!isReady) console.error(startupLines.join('\n'));
     });
   });
-  if (!(await areFunctionsLoaded())) {
+
+  // The CLI reports that it is ready even when functions/ failed to load.
+  if (!(await loadFunction('getServerTime'))) {
     throw new CommandError(`${startupLines.join('\n')}\n\nfunctions/ failed to load.`);
   }
   isReady = true;

@@ -3,8 +3,9 @@
  * its parsing, which would take minutes for the whole fleet.
  */
 import '../setEmulatorEnvironment.js';
+import { spreadOverDays } from '@mastwatch/functions/domain/energy/intervals';
 import { applyMessage } from '@mastwatch/functions/domain/telemetry/applyMessage';
-import { DAY_MS, getDayStartMs, getLocalDate, HOUR_MS } from '@mastwatch/functions/domain/time';
+import { DAY_MS, HOUR_MS } from '@mastwatch/functions/domain/time';
 import {
   fillTrendSeries,
   getTrendDayStartMs,
@@ -12,7 +13,7 @@ import {
 } from '@mastwatch/functions/domain/trends';
 import { groupBy, range } from 'es-toolkit';
 import { database } from '../../functions/common/database.js';
-import { writeEnergy } from '../../functions/energy/writeEnergy.js';
+import { writeEnergy, writeSiteDay } from '../../functions/energy/writeEnergy.js';
 import {
   getSiteContext,
   readSiteState,
@@ -68,15 +69,11 @@ function writeTrends(batch, { orgId, siteId }, trendSamples) {
   }
 }
 
-/** writeEnergy is sized for one request, so it gets one local day at a time. */
+/** The days are new, so they are written whole, which is faster than writeEnergy's increments. */
 function writeEnergyDays(batch, { orgId, siteId, organisation }, { energyAmounts, fuelEvents }) {
   const { timeZone } = organisation;
-  const midnightMs = getDayStartMs(getLocalDate(energyAmounts[0].startMs, timeZone), timeZone);
-  const amountsByDay = groupBy(energyAmounts, ({ startMs }) =>
-    Math.floor((startMs - midnightMs) / DAY_MS),
-  );
-  for (const amounts of Object.values(amountsByDay)) {
-    writeEnergy(batch, { orgId, siteId, timeZone, energyAmounts: amounts, fuelEvents: [] });
+  for (const day of spreadOverDays(energyAmounts, timeZone)) {
+    writeSiteDay(batch, { orgId, siteId, ...day });
   }
   writeEnergy(batch, { orgId, siteId, timeZone, energyAmounts: [], fuelEvents });
 }

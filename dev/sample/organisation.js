@@ -3,10 +3,19 @@ import '../setEmulatorEnvironment.js';
 import { pick } from 'es-toolkit';
 import { getCollectionRef } from '../../functions/common/database.js';
 import { readDocuments } from '../../functions/common/documents.js';
+import { loadFunction } from '../client/http.js';
 import { signUp } from '../client/userClient.js';
 import { listSampleAssets } from './equipment.js';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from './logins.js';
 import { SAMPLE_SITES } from './sites.js';
+
+/** These are called one after another, so they are loaded together first. */
+const SETUP_FUNCTION_NAMES = [
+  'createOrganisation',
+  'importSites',
+  'importAssets',
+  'issueGatewayKeys',
+];
 
 const ADDRESS_NOTES = [
   'Gate key is with the caretaker. Phone ahead after 18:00.',
@@ -63,6 +72,7 @@ async function issueKeys(admin, orgId) {
 
 /** Returns {orgId, admin, sites}. sites are those with equipment, with siteId and gatewayKey. */
 export async function createSampleOrganisation(nowMs) {
+  await Promise.all(SETUP_FUNCTION_NAMES.map(loadFunction));
   const admin = await signUpLogin(SAMPLE_LOGINS.admin);
   const { orgId } = await admin.call('createOrganisation', {
     name: 'Rift Valley Towers',

@@ -1,7 +1,8 @@
 import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
+import { parseEnv, promisify } from 'node:util';
+import { mapValues } from 'es-toolkit';
 import { PROJECT_ID } from '../../dev/emulatorConfig.js';
 import { OFFLINE_EXPO_ENVIRONMENT } from '../../dev/processes/metro.js';
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from '../../dev/sample/logins.js';
@@ -25,7 +26,8 @@ beforeAll(async () => {
     '--source-maps',
     ...(CAN_COMPILE_BYTECODE ? [] : ['--no-bytecode']),
   ];
-  const env = { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT, NODE_ENV: 'production' };
+  const settings = mapValues(parseEnv(await readFile('.env.example', 'utf8')), () => 'placeholder');
+  const env = { ...process.env, ...settings, ...OFFLINE_EXPO_ENVIRONMENT, NODE_ENV: 'production' };
   await promisify(execFile)('node_modules/.bin/expo', args, { env });
 }, EXPORT_TIMEOUT_MS);
 
