@@ -3,29 +3,25 @@ import { useState } from 'react';
 import { useIsOffline } from '../../hooks/useConnection';
 import { Button } from '../controls/Button';
 import { ErrorText } from '../display/ErrorText';
-import { Sheet } from '../sheets/Sheet';
+import { DiscardSheet } from '../sheets/FormSheet';
 import { Screen } from './Screen';
 
 function UnsavedChangesGuard({ form }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  const keepEditing = () => setBlockedAction(null);
 
-  usePreventRemove(form.hasUnsavedChanges, ({ data }) => {
+  // A save in progress cannot be discarded, so the screen stays until its outcome is known.
+  usePreventRemove(form.hasUnsavedChanges || form.isSaving, ({ data }) => {
     if (form.isLeavingAllowed()) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    else if (!form.isSaving) setBlockedAction(data.action);
   });
 
   if (!blockedAction) return null;
   return (
-    <Sheet title="Discard your changes?" subtitle="They haven’t been saved." onClose={keepEditing}>
-      <Button
-        kind="danger"
-        label="Discard changes"
-        onPress={() => navigation.dispatch(blockedAction)}
-      />
-      <Button kind="secondary" label="Keep editing" onPress={keepEditing} />
-    </Sheet>
+    <DiscardSheet
+      onDiscard={() => navigation.dispatch(blockedAction)}
+      onKeepEditing={() => setBlockedAction(null)}
+    />
   );
 }
 

@@ -19,7 +19,7 @@ function formatBound(bound) {
 /** Trimmed text. Optional text defaults to the empty string. */
 export function createTextSchema({ label, maxLength, isOptional = false }) {
   const schema = z
-    .string()
+    .string({ error: `${label} is required.` })
     .overwrite(normalizeText)
     .trim()
     .refine(
