@@ -3,8 +3,8 @@ import { maxBy, memoize, minBy, range } from 'es-toolkit';
 import { addDays, DAY_MS, getDayStartMs, getLocalDate, HOUR_MS, listDates } from '../time.js';
 import { getSpanShare } from './spans.js';
 
-/** Keeps the days of one request within Firestore's 10 MiB transaction limit. */
-const MAX_SPREAD_MS = 180 * DAY_MS;
+/** Bounds the size of one ingest transaction, to which each day adds up to 27 kB. */
+const MAX_SPREAD_MS = 90 * DAY_MS;
 
 /** Lists the {startMs, endMs} of each hour of a local date; 23 or 25 when the clocks change. */
 export function listLocalHours(date, timeZone) {

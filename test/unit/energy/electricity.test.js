@@ -64,12 +64,12 @@ describe('energy counters', () => {
     });
   });
 
-  test('keeps all of a rise across a year within the last 180 days', () => {
+  test('keeps all of a rise across a year within the last 90 days', () => {
     const messages = [{ energy_kwh: 0 }, { energy_kwh: 9000, delayMinutes: 365 * 24 * 60 }];
 
     const { totals, totalsByDate } = replayMessages(GRID_METER, messages);
 
-    expect([totals.generatedKwh, Object.keys(totalsByDate).length]).toEqual([9000, 180]);
+    expect([totals.generatedKwh, Object.keys(totalsByDate).length]).toEqual([9000, 90]);
   });
 });
 
