@@ -56,11 +56,13 @@ export const pollCommandsSchema = z.object({
   }).default(0),
 });
 
-/** Text or a number, such as a setpoint or a fault code. Outputs text, or null when blank. */
+/** Text or a number, such as a setpoint. Outputs text that Firestore can store, or null if blank. */
 function createAnswerTextSchema(label, maxLength) {
   return z.preprocess(
     (value) => (typeof value === 'number' ? String(value) : value),
-    createTextSchema({ label, maxLength, isOptional: true }).transform((text) => text || null),
+    createTextSchema({ label, maxLength, isOptional: true }).transform(
+      (text) => text.toWellFormed() || null,
+    ),
   );
 }
 

@@ -48,3 +48,14 @@ test('acknowledgeCommand converts a numeric resultState to text', () => {
     error: null,
   });
 });
+
+test('acknowledgeCommand replaces a lone surrogate in error', () => {
+  const answer = {
+    gatewayId: 'GW-1',
+    commandId: COMMAND_ID,
+    status: 'failed',
+    error: 'E12 \uD83D',
+  };
+
+  expect(validateInput(acknowledgeCommandSchema, answer).data.error).toBe('E12 \uFFFD');
+});
