@@ -1,5 +1,6 @@
 /**
- * Firestore reads. Documents come back as {id, …fields} with times in epoch milliseconds.
+ * Firestore reads. Documents come back as {id, …fields} with times in epoch milliseconds, and
+ * with isPending while the server has not confirmed this phone's own write.
  *
  * Listeners take {onData, onError, onInterrupted?}. Only snapshots that the server has confirmed
  * reach onData, because without a connection Firestore reports existing documents as absent.
@@ -30,7 +31,11 @@ export function getOrganisationPath(orgId, ...segments) {
 
 function decodeSnapshot(snapshot) {
   if (!snapshot.exists()) return null;
-  return { ...decodeTimestamps(snapshot.data({ serverTimestamps: 'estimate' })), id: snapshot.id };
+  return {
+    ...decodeTimestamps(snapshot.data({ serverTimestamps: 'estimate' })),
+    id: snapshot.id,
+    ...(snapshot.metadata.hasPendingWrites && { isPending: true }),
+  };
 }
 
 /**
@@ -69,7 +74,7 @@ export function watchQuery(orgId, querySpec, listener) {
   let documents = [];
   const applyChanges = (snapshot) => {
     documents = [...documents];
-    for (const change of snapshot.docChanges()) {
+    for (const change of snapshot.docChanges({ includeMetadataChanges: true })) {
       if (change.type !== 'added') documents.splice(change.oldIndex, 1);
       if (change.type !== 'removed')
         documents.splice(change.newIndex, 0, decodeSnapshot(change.doc));
