@@ -6,24 +6,27 @@ import { ErrorText } from '../../components/display/ErrorText';
 import { Notice } from '../../components/display/Notice';
 import { TextField } from '../../components/fields/TextField';
 import { SubmitButton } from '../../components/layout/FormScreen';
-import { Sheet } from '../../components/sheets/Sheet';
+import { FormSheet } from '../../components/sheets/FormSheet';
 import { useCallable } from '../../hooks/useAction';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useCanOperate, useMember } from '../../hooks/useSession';
 import { AcknowledgedCommandNotices } from './AcknowledgedCommandNotices';
 
-function LockSheet({ site, form, onClose }) {
+function LockSheet({ site, onClose }) {
   const member = useMember();
+  const setMaintenanceLock = useCallable('setMaintenanceLock');
+  const form = useAppForm({
+    schema: lockReasonSchema,
+    defaultValues: { reason: '' },
+    onSubmit: ({ reason }) => setMaintenanceLock({ siteId: site.id, reason }),
+    successMessage: 'Site locked for maintenance',
+    onSuccess: onClose,
+  });
   const lock = site.maintenanceLock;
 
-  // The sheet stays open while saving, so that a failure to lock cannot go unseen.
-  function closeUnlessSaving() {
-    if (!form.isSaving) onClose();
-  }
-
   return (
-    <Sheet title="Lock for maintenance" subtitle={site.name} onClose={closeUnlessSaving}>
+    <FormSheet form={form} title="Lock for maintenance" subtitle={site.name} onClose={onClose}>
       <TextField
         form={form}
         name="reason"
@@ -48,26 +51,15 @@ function LockSheet({ site, form, onClose }) {
       ) : (
         <SubmitButton form={form} icon="lock" label="Lock site" />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 
-/** Sets the maintenance lock of an unlocked site. A typed reason outlasts closing the sheet. */
+/** Sets the maintenance lock of site. The sheet stays open if a colleague locks it meanwhile. */
 export function MaintenanceLockButton({ site }) {
   const canOperate = useCanOperate(site);
   const isOffline = useIsOffline();
-  const setMaintenanceLock = useCallable('setMaintenanceLock');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const form = useAppForm({
-    schema: lockReasonSchema,
-    defaultValues: { reason: '' },
-    onSubmit: ({ reason }) => setMaintenanceLock({ siteId: site.id, reason }),
-    successMessage: 'Site locked for maintenance',
-    onSuccess: () => {
-      setIsSheetOpen(false);
-      form.reset();
-    },
-  });
 
   return (
     <>
@@ -80,9 +72,7 @@ export function MaintenanceLockButton({ site }) {
           onPress={() => setIsSheetOpen(true)}
         />
       ) : null}
-      {isSheetOpen ? (
-        <LockSheet site={site} form={form} onClose={() => setIsSheetOpen(false)} />
-      ) : null}
+      {isSheetOpen ? <LockSheet site={site} onClose={() => setIsSheetOpen(false)} /> : null}
     </>
   );
 }
