@@ -25,7 +25,7 @@ async function deliverCommands(gateway) {
     const nowMs = Date.now();
     return storedCommands.flatMap((storedCommand) => {
       const command = applyDelivery(storedCommand, nowMs);
-      // Storing an expiry changes the gateway document, which this transaction has not read.
+      // An expiry is left to the sweep: it writes the gateway document, which is not locked here.
       if (!isCommandQueued(command)) return [];
       writeCommandTransition(transaction, gateway, storedCommand, command);
       return [command];

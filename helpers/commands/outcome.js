@@ -45,8 +45,7 @@ function describeMissingResult({ status, failureCause, deliveredAt }) {
       'The site was locked for maintenance first. The command didn’t run, and it won’t run later.';
     return createOutcome('lock', 'minor', 'Command cancelled', message);
   }
-  const message =
-    'The gateway accepted the command but sent no result. It may have run, so check the live state below.';
+  const message = 'The gateway accepted the command but sent no result. It may have run.';
   return createOutcome('help', 'major', 'Outcome unknown', message);
 }
 
