@@ -21,6 +21,17 @@ export function EmptyRow({ icon, title, subtitle }) {
 /** A card of the documents of query, from usePagedQuery. empty holds EmptyRow's props. */
 export function PagedRows({ query, renderRow, empty }) {
   const isOffline = useIsOffline();
+  if (isOffline && !query.hasData) {
+    return (
+      <ListSection>
+        <EmptyRow
+          icon="wifi-off"
+          title="Not saved on this phone"
+          subtitle="This loads when you’re back online."
+        />
+      </ListSection>
+    );
+  }
   return (
     <QueryState query={query} skeletonHeights={SKELETON_HEIGHTS}>
       {(documents) => (

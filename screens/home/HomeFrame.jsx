@@ -12,7 +12,7 @@ import { HERO_COLORS } from '../../theme/heroColors';
 import { MOTION_DURATION_MS, SPACE } from '../../theme/tokens';
 
 /** The height of the picture below the header, and how far the first cards overlap it. */
-const HORIZON_HEIGHT = 88;
+const HORIZON_HEIGHT = 84;
 const CARD_OVERLAP = 8;
 const INITIAL_HEADER_HEIGHT = 141;
 
@@ -25,24 +25,27 @@ export function HomeFrame({ header, children }) {
   const scrollRef = useRef(null);
   const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT);
   const [isScrolled, setIsScrolled] = useState(false);
+  const [isPastHero, setIsPastHero] = useState(false);
   const paddingTop = insets.top + SPACE.sm;
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const statusBarStyle = {
     height: insets.top,
     opacity: isScrolled ? 1 : 0,
-    transitionProperty: 'opacity',
+    backgroundColor: isPastHero ? backgroundColor : HERO_COLORS.zenith,
+    transitionProperty: ['opacity', 'backgroundColor'],
     transitionDuration: MOTION_DURATION_MS,
   };
   useScrollToTop(scrollRef);
 
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    setIsScrolled(contentOffset.y > SPACE.sm);
+    setIsPastHero(contentOffset.y > headerHeight + HORIZON_HEIGHT - CARD_OVERLAP);
+  }
+
   return (
     <View style={[styles.fill, { backgroundColor }]}>
-      {isFocused ? <StatusBar style="light" /> : null}
-      <ScrollView
-        ref={scrollRef}
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SPACE.sm)}
-      >
+      {isFocused && !isPastHero ? <StatusBar style="light" /> : null}
+      <ScrollView ref={scrollRef} scrollEventThrottle={16} onScroll={handleScroll}>
         <View style={[styles.sky, { top: -height, height }]} />
         <View style={[styles.hero, sideInsets, { paddingTop }]}>
           <View style={StyleSheet.absoluteFill}>

@@ -58,9 +58,13 @@ function ListContent({ list, ...rowsProps }) {
       />
     );
   }
-  const rows = <SiteRows list={list} {...rowsProps} />;
-  if (!list.energyQuery || isOffline) return rows;
-  return <QueryState query={list.energyQuery}>{() => rows}</QueryState>;
+  // The sites are listed even when the energy figures that order them cannot be loaded.
+  const { hasData = true, error, retry } = list.energyQuery ?? {};
+  return (
+    <QueryState query={{ hasData: hasData || Boolean(error) || isOffline, error, retry }}>
+      {() => <SiteRows list={list} {...rowsProps} />}
+    </QueryState>
+  );
 }
 
 export function SiteListScreen() {

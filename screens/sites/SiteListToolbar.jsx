@@ -8,33 +8,18 @@ import { ALARM_OPTIONS, STATUS_OPTIONS } from '../../helpers/sites/siteFilters';
 import { findOrderOption, ORDER_OPTIONS } from '../../helpers/sites/siteOrder';
 import { useIsCompact } from '../../hooks/useIsCompact';
 
-function OrderChip({ order, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        icon="sort-variant"
-        aria-label={`Sort by: ${findOrderOption(order).label}`}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen ? (
-        <OptionSheet
-          title="Sort by"
-          options={ORDER_OPTIONS}
-          value={order}
-          onSelect={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      ) : null}
-    </>
-  );
-}
-
 /** list is from useSiteList. On a narrow screen the order chip leads, or it would be out of sight. */
 export function SiteListToolbar({ list }) {
   const { filters, setFilters } = list;
   const isCompact = useIsCompact();
-  const orderChip = <OrderChip order={list.order} onChange={list.setOrder} />;
+  const [isChoosingOrder, setIsChoosingOrder] = useState(false);
+  const orderChip = (
+    <Chip
+      icon="sort-variant"
+      aria-label={`Sort by: ${findOrderOption(list.order).label}`}
+      onPress={() => setIsChoosingOrder(true)}
+    />
+  );
   return (
     <>
       <SearchField
@@ -59,6 +44,15 @@ export function SiteListToolbar({ list }) {
         />
         {isCompact ? null : orderChip}
       </ChipBar>
+      {isChoosingOrder ? (
+        <OptionSheet
+          title="Sort by"
+          options={ORDER_OPTIONS}
+          value={list.order}
+          onSelect={list.setOrder}
+          onClose={() => setIsChoosingOrder(false)}
+        />
+      ) : null}
     </>
   );
 }

@@ -32,7 +32,7 @@ function NoteRow({ note, isEditable, onEdit, onDelete }) {
       <AppText variant="caption" color="textMuted">
         {joinDetails(
           note.authorName,
-          formatDayAndTime(note.createdAt, clock),
+          note.isPending ? 'Not sent yet' : formatDayAndTime(note.createdAt, clock),
           isEdited && 'Edited',
         )}
       </AppText>

@@ -17,7 +17,8 @@ function formatTodayEnergy(totals) {
 }
 
 function describeOrder({ order, energyQuery }) {
-  if (energyQuery && !energyQuery.hasData) return 'Today’s energy isn’t saved on this phone';
+  if (energyQuery && !energyQuery.hasData)
+    return 'Today’s energy is unavailable, so sites are A to Z';
   return order === 'urgency' ? null : findOrderOption(order).description;
 }
 

@@ -182,6 +182,25 @@ describe('a fleet of three sites', () => {
     expect(await findSiteRow('Ménengai')).toBeOnTheScreen();
   });
 
+  test('"Select all" selects only the sites that match the filters', async () => {
+    await renderApp({ user: admin, url: SITE_LIST_URL });
+    await pressControl('Status: Any status');
+    await pressControl('On battery', 'radio');
+
+    await pressControl('Select sites');
+    await pressControl('Select all');
+
+    expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+  });
+
+  test('an Operator can neither add nor select sites', async () => {
+    await renderApp({ user: await createMember(admin, { role: 'operator' }), url: SITE_LIST_URL });
+
+    await findSiteRow('Bahati');
+
+    expect(screen.queryByLabelText(/^(Add site|Select sites)$/)).toBeNull();
+  });
+
   test('"Clear filters" restores the list after a search without a match', async () => {
     await renderApp({ user: admin, url: SITE_LIST_URL });
     await fillFields({ 'Search name, code or gateway': 'harbour' });
