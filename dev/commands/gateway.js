@@ -6,7 +6,7 @@ import { readDocument } from '../../functions/common/documents.js';
 import { parseGatewayKey } from '../../functions/common/gatewayKeys.js';
 import { createGatewayClient } from '../client/gatewayClient.js';
 import { checkBackendRunning } from '../processes/prerequisites.js';
-import { CommandError, runCommand } from '../processes/supervisor.js';
+import { CommandError, exitSignal, runCommand } from '../processes/supervisor.js';
 import { repeatTask } from '../repeatTask.js';
 import { createPlant, installAssets } from '../simulator/plant.js';
 import { runGateways } from '../simulator/runGateways.js';
@@ -53,6 +53,11 @@ await runCommand(async () => {
 
   repeatTask(syncEquipment, { intervalMs: SECOND_MS });
   console.log(`${gatewayId} reports for ${name} and takes its commands. Ctrl-C stops it.`);
-  await runGateways({ orgId, gateways: [gateway], reportIntervalMs: REPORT_INTERVAL_MS });
+  await runGateways({
+    orgId,
+    gateways: [gateway],
+    reportIntervalMs: REPORT_INTERVAL_MS,
+    signal: exitSignal,
+  });
   return 1;
 });

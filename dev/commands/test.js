@@ -1,6 +1,7 @@
 /** npm test [-- <layer…> <runner argument…>]: every layer, or the named ones. */
 import { SECOND_MS } from '@mastwatch/functions/domain/time';
-import { once, takeWhile } from 'es-toolkit';
+import { once, partition, takeWhile } from 'es-toolkit';
+import pMap from 'p-map';
 import { EMULATOR_PORTS, METRO_PORT } from '../emulatorConfig.js';
 import { startEmulators } from '../processes/emulators.js';
 import { startPreview } from '../processes/metro.js';
@@ -51,12 +52,33 @@ function parseArguments(args) {
   };
 }
 
-async function runLayer({ name, services, command, args }, runnerArgs) {
-  console.log(`\n=== ${name} ===`);
+/** With isBuffered, the layer's output is printed in one block when it ends. */
+async function runLayer({ name, services, command, args }, { runnerArgs, isBuffered }) {
   const startMs = Date.now();
+  const outputLines = [];
+  const onLine = isBuffered ? (line) => outputLines.push(line) : console.log;
+  onLine(`\n=== ${name} ===`);
   for (const service of services) await service.start();
-  const hasPassed = await runProcess({ command, args: [...args, ...runnerArgs] });
+  const hasPassed = await runProcess({ command, args: [...args, ...runnerArgs], onLine });
+  if (isBuffered) console.log([...outputLines, `=== end of ${name} ===\n`].join('\n'));
   return { name, hasPassed, seconds: Math.round((Date.now() - startMs) / SECOND_MS) };
+}
+
+/**
+ * The layers that share the emulators run one at a time and keep about one core busy. The others
+ * run beside them, also one at a time.
+ */
+async function runLayers(layers, runnerArgs) {
+  const [emulatorLayers, otherLayers] = partition(layers, ({ services }) =>
+    services.includes(EMULATORS),
+  );
+  const runInSequence = (sequence, isBuffered) =>
+    pMap(sequence, (layer) => runLayer(layer, { runnerArgs, isBuffered }), { concurrency: 1 });
+  const results = await Promise.all([
+    runInSequence(otherLayers, emulatorLayers.length > 0),
+    runInSequence(emulatorLayers, false),
+  ]);
+  return results.flat();
 }
 
 function printSummary(results) {
@@ -76,10 +98,7 @@ await runCommand(async () => {
     ports: Object.assign({}, ...services.map(({ ports }) => ports)),
   });
 
-  // The emulators start while the first layers, which do not need them, run.
-  if (services.includes(EMULATORS)) EMULATORS.start();
-  const results = [];
-  for (const layer of layers) results.push(await runLayer(layer, runnerArgs));
+  const results = await runLayers(layers, runnerArgs);
   printSummary(results);
   return results.every(({ hasPassed }) => hasPassed) ? 0 : 1;
 });

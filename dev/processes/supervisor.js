@@ -10,7 +10,10 @@ const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 const STOP_TIMEOUT_MS = 10_000;
 
 const children = [];
-let isExiting = false;
+const exitController = new AbortController();
+
+/** Aborts when the command starts to exit. */
+export const exitSignal = exitController.signal;
 
 /** An error whose message tells the developer what to do, and so is printed without a stack. */
 export class CommandError extends Error {}
@@ -31,21 +34,22 @@ export async function stopProcess(child) {
 
 /** Stops the newest child first, so that no client outlives its server. */
 async function exitCommand(exitCode) {
-  if (isExiting) return;
-  isExiting = true;
+  if (exitSignal.aborted) return;
+  exitController.abort();
   while (children.length > 0) await stopProcess(children.pop());
   process.exit(exitCode);
 }
 
 function failCommand(error) {
-  if (!isExiting) console.error(error instanceof CommandError ? `\n${error.message}` : error);
+  if (!exitSignal.aborted)
+    console.error(error instanceof CommandError ? `\n${error.message}` : error);
   return exitCommand(1);
 }
 
 function forwardLines(child, onLine) {
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', (line) => {
-      if (!isExiting) onLine(line);
+      if (!exitSignal.aborted) onLine(line);
     });
   }
 }
@@ -55,7 +59,7 @@ function forwardLines(child, onLine) {
  * from the terminal, would make the Firebase CLI exit and leave its Java process running.
  */
 function spawnProcess({ command, args, environment, onLine }) {
-  if (isExiting) throw new CommandError(`${command} was not started, because the command ended.`);
+  exitSignal.throwIfAborted();
   const child = spawn(command, args, {
     detached: true,
     env: { ...process.env, ...EMULATOR_ENVIRONMENT, ...environment },

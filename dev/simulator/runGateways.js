@@ -15,15 +15,16 @@ const PERMANENT_ERROR_CODES = ['invalid_key', 'unknown_gateway'];
 
 /**
  * Runs the gateways of orgId, each reporting every reportIntervalMs. A gateway stops when its key
- * is replaced or its site is deleted. Resolves when the last one has stopped.
+ * is replaced or its site is deleted. Resolves when the last one has stopped or signal aborts.
  */
-export async function runGateways({ orgId, gateways, reportIntervalMs }) {
+export async function runGateways({ orgId, gateways, reportIntervalMs, signal }) {
   const activeGateways = new Set(gateways);
   const busyGateways = new Set();
-  const isFinished = () => activeGateways.size === 0;
+  const isFinished = () => signal.aborted || activeGateways.size === 0;
   let reportCount = 0;
 
   function handleError(gateway, error) {
+    if (signal.aborted) return;
     const isPermanent = PERMANENT_ERROR_CODES.includes(error.code);
     if (isPermanent) activeGateways.delete(gateway);
     console.error(
