@@ -12,7 +12,7 @@ import { buildReport, planReport, rankSites } from '../domain/energy/report.js';
 import { ROLES } from '../domain/permissions.js';
 import { energyReportSchema } from '../domain/schemas/energyReport.js';
 import { readSiteTotals, readSummedSeries } from './readRollUps.js';
-import { getCheckpointRef } from './rollUpDocuments.js';
+import { decodeCheckpoint, getCheckpointRef } from './rollUpDocuments.js';
 
 /** Returns the ids of the sites now in scope, or null for all sites, deleted ones included. */
 async function readSiteIds(orgId, scope) {
@@ -50,10 +50,11 @@ export const getEnergyReport = defineMemberCallable(
     const { scope, startDate, endDate, includeSiteTotals, includeRankings } = data;
     const [organisation, checkpoint, siteIds] = await Promise.all([
       requireDocument(getOrganisationRef(orgId)),
-      readDocument(getCheckpointRef()),
+      getCheckpointRef().get().then(decodeCheckpoint),
       readSiteIds(orgId, scope),
     ]);
-    const computedAt = Math.max(checkpoint?.rolledUpAt ?? 0, organisation.createdAt);
+    const { rolledUpAt } = checkpoint.delayedOrgs[orgId] ?? checkpoint;
+    const computedAt = Math.max(rolledUpAt, organisation.createdAt);
     const plan = planReport({ startDate, endDate, timeZone: organisation.timeZone, computedAt });
 
     const selection = { orgId, siteIds };

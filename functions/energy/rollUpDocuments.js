@@ -6,6 +6,7 @@
  */
 import { createHash } from 'node:crypto';
 import { database, getDocumentRef } from '../common/database.js';
+import { decodeSnapshot } from '../common/documents.js';
 
 /** Part of the stored format. A month's shard reaches 1 MiB at about 28,000 sites. */
 export const SHARD_COUNT = 64;
@@ -22,7 +23,15 @@ export function getTotalRef(orgId, period) {
   return getDocumentRef(orgId, 'energyTotals', period);
 }
 
-/** Holds rolledUpAt: every interval stored before that time is in the roll-ups. */
 export function getCheckpointRef() {
   return database.collection('checkpoints').doc('energyRollUp');
+}
+
+/**
+ * Returns {rolledUpAt, delayedOrgs}. Every interval stored before rolledUpAt is in the roll-ups.
+ * delayedOrgs maps each organisation whose roll-up failed to its own, earlier {rolledUpAt}.
+ */
+export function decodeCheckpoint(snapshot) {
+  const { rolledUpAt = 0, delayedOrgs = {} } = decodeSnapshot(snapshot) ?? {};
+  return { rolledUpAt, delayedOrgs };
 }

@@ -1,12 +1,13 @@
 import { groupBy } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import pMap from 'p-map';
-import { database } from '../common/database.js';
+import { database, getCollectionRef } from '../common/database.js';
 import { decodeSnapshot, encodeDocument, readPages } from '../common/documents.js';
 import { convertIntervalsToSeries, packSeries } from '../domain/energy/series.js';
 import { SECOND_MS } from '../domain/time.js';
-import { getCheckpointRef, getShard } from './rollUpDocuments.js';
+import { decodeCheckpoint, getCheckpointRef, getShard } from './rollUpDocuments.js';
 import { writeRollUps } from './writeRollUps.js';
 
 /** A server timestamp is taken shortly before its write commits and becomes visible. */
@@ -31,21 +32,12 @@ function convertToSiteDay(snapshot) {
   };
 }
 
-async function commitBatch(siteDaysByPath, rolledUpAt) {
-  const siteDaysByOrg = groupBy([...siteDaysByPath.values()], ({ orgId }) => orgId);
-  await pMap(Object.entries(siteDaysByOrg), ([orgId, siteDays]) => writeRollUps(orgId, siteDays), {
-    concurrency: 4,
-    stopOnError: false,
-  });
-  await getCheckpointRef().set(encodeDocument({ rolledUpAt }));
-}
-
-/** Rolls up the energyIntervals documents that changed since the checkpoint. */
-async function rollUpChangedDays() {
-  const checkpoint = await getCheckpointRef().get();
-  const sinceMs = decodeSnapshot(checkpoint)?.rolledUpAt ?? 0;
-  const query = database
-    .collectionGroup('energyIntervals')
+/**
+ * Yields {siteDays, rolledUpAt} for the documents of intervalsQuery that changed since sinceMs.
+ * rolledUpAt is where reading resumes once the batch is stored; the last batch has runStartMs.
+ */
+async function* readBatches(intervalsQuery, { sinceMs, runStartMs }) {
+  const query = intervalsQuery
     .where('updatedAt', '>=', Timestamp.fromMillis(sinceMs - MAX_COMMIT_DELAY_MS))
     .orderBy('updatedAt');
 
@@ -55,11 +47,63 @@ async function rollUpChangedDays() {
       siteDaysByPath.set(snapshot.ref.path, convertToSiteDay(snapshot));
     }
     if (siteDaysByPath.size >= MAX_BATCH_SIZE) {
-      await commitBatch(siteDaysByPath, page.at(-1).get('updatedAt').toMillis());
+      const rolledUpAt = page.at(-1).get('updatedAt').toMillis();
+      yield { siteDays: [...siteDaysByPath.values()], rolledUpAt };
       siteDaysByPath.clear();
     }
   }
-  await commitBatch(siteDaysByPath, checkpoint.readTime.toMillis());
+  yield { siteDays: [...siteDaysByPath.values()], rolledUpAt: runStartMs };
+}
+
+function writeCheckpoint(checkpoint) {
+  return getCheckpointRef().set(encodeDocument(checkpoint));
+}
+
+/** Advances checkpoint. An organisation that fails joins its delayedOrgs and holds no other back. */
+async function rollUpOrganisations(checkpoint, runStartMs) {
+  const rollUpOrganisation = async ([orgId, siteDays]) => {
+    try {
+      await writeRollUps(orgId, siteDays);
+    } catch (error) {
+      logger.warn(`energy roll-up of organisation ${orgId} failed`, error);
+      checkpoint.delayedOrgs[orgId] ??= { rolledUpAt: checkpoint.rolledUpAt };
+    }
+  };
+
+  const query = database.collectionGroup('energyIntervals');
+  for await (const batch of readBatches(query, { sinceMs: checkpoint.rolledUpAt, runStartMs })) {
+    const siteDaysByOrg = groupBy(batch.siteDays, ({ orgId }) => orgId);
+    await pMap(Object.entries(siteDaysByOrg), rollUpOrganisation, { concurrency: 4 });
+    checkpoint.rolledUpAt = batch.rolledUpAt;
+    await writeCheckpoint(checkpoint);
+  }
+}
+
+/** Rolls up what a delayed organisation has missed, and removes it from checkpoint.delayedOrgs. */
+async function retryOrganisation(checkpoint, { orgId, runStartMs }) {
+  const delayedOrg = checkpoint.delayedOrgs[orgId];
+  const query = getCollectionRef(orgId, 'energyIntervals');
+  for await (const batch of readBatches(query, { sinceMs: delayedOrg.rolledUpAt, runStartMs })) {
+    await writeRollUps(orgId, batch.siteDays);
+    delayedOrg.rolledUpAt = batch.rolledUpAt;
+    await writeCheckpoint(checkpoint);
+  }
+  delete checkpoint.delayedOrgs[orgId];
+  await writeCheckpoint(checkpoint);
+}
+
+/** Rolls up the energyIntervals documents that changed since the checkpoint. */
+async function rollUpChangedDays() {
+  const snapshot = await getCheckpointRef().get();
+  const checkpoint = decodeCheckpoint(snapshot);
+  const runStartMs = snapshot.readTime.toMillis();
+
+  await rollUpOrganisations(checkpoint, runStartMs);
+  await pMap(
+    Object.keys(checkpoint.delayedOrgs),
+    (orgId) => retryOrganisation(checkpoint, { orgId, runStartMs }),
+    { concurrency: 1, stopOnError: false },
+  );
 }
 
 export const rollUpEnergy = onSchedule(

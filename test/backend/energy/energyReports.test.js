@@ -1,4 +1,5 @@
 import { addDays, DAY_MS, getLocalDate, MINUTE_MS } from '@mastwatch/functions/domain/time';
+import { Bytes } from 'firebase/firestore/lite';
 import { runScheduledFunction } from '../../../dev/scheduler/scheduledFunctions.js';
 import { parseGatewayKey } from '../../../functions/common/gatewayKeys.js';
 import { packSeries } from '../../../functions/domain/energy/series.js';
@@ -16,6 +17,8 @@ import {
   readStoredDocument,
   setStoredDocument,
 } from '../../support/storedDocuments.js';
+
+jest.mock('firebase-functions/logger');
 
 const ALL_SITES = { type: 'all' };
 
@@ -199,6 +202,51 @@ describe('rollUpEnergy', () => {
       caller,
     });
     expect(buckets.map(({ totals }) => totals.generatedKwh)).toEqual([2, 1]);
+  });
+});
+
+describe('a roll-up that fails for one organisation', () => {
+  const date = '2025-05-10';
+  let otherAdmin;
+  let failureMs;
+  let runError;
+
+  /** A total of 3 bytes cannot be unpacked, and one of 0 bytes is empty. */
+  function storeShard(byteCount) {
+    const total = Bytes.fromUint8Array(new Uint8Array(byteCount));
+    return setStoredDocument(`orgs/${admin.orgId}/energyShards/damaged`, { period: date, total });
+  }
+
+  function getReport(caller) {
+    return caller.call('getEnergyReport', { scope: ALL_SITES, startDate: date, endDate: date });
+  }
+
+  beforeAll(async () => {
+    otherAdmin = await createAdmin();
+    await storeShard(3);
+    await importEnergy(await createMeteredSite(), date, 5);
+    failureMs = Date.now();
+    runError = await runScheduledFunction('rollUpEnergy').catch((error) => error);
+  });
+
+  afterAll(() => storeShard(0));
+
+  test('ends the run with an error', () => {
+    expect(runError.name).toBe('AggregateError');
+  });
+
+  test("keeps another organisation's figures current", async () => {
+    expect((await getReport(otherAdmin)).computedAt).toBeGreaterThanOrEqual(failureMs);
+  });
+
+  test("dates that organisation's figures before the failure", async () => {
+    expect((await getReport(admin)).computedAt).toBeLessThan(failureMs);
+  });
+
+  test('is completed by the first run after the cause ends', async () => {
+    await storeShard(0);
+
+    expect((await getRolledUpReport(ALL_SITES, date)).totals.generatedKwh).toBe(5);
   });
 });
 
