@@ -3,13 +3,14 @@
  * A sample is {pct, timeMs, wasStopped}; wasStopped says that the engine is known to have been
  * stopped ever since the previous sample.
  */
-import { clamp } from 'es-toolkit';
+import { clamp, round } from 'es-toolkit';
 import { MINUTE_MS } from '../time.js';
 
 const NOISE_BAND_PCT = 3;
 const LOSS_THRESHOLD_PCT = 5;
 const LOSS_SAMPLE_COUNT = 3;
 const MAX_EVENT_PAUSE_MS = 30 * MINUTE_MS;
+const LEVEL_DECIMAL_COUNT = 6;
 
 function createLossDetector({ pct, timeMs }) {
   return { highestPct: pct, lastNormalMs: timeMs, lowSampleCount: 0 };
@@ -26,8 +27,13 @@ function createTank(sample) {
   };
 }
 
+/** Rounds away the binary error that would put 64.1 − 59.1 under a limit of 5. */
+function subtractLevels(pct, otherPct) {
+  return round(pct - otherPct, LEVEL_DECIMAL_COUNT);
+}
+
 function getDistance(sample, otherSample) {
-  return Math.abs(sample.pct - otherSample.pct);
+  return Math.abs(subtractLevels(sample.pct, otherSample.pct));
 }
 
 function isOutlier(sample, previous, next) {
@@ -36,7 +42,8 @@ function isOutlier(sample, previous, next) {
 }
 
 function isLowSample(lossDetector, sample) {
-  return sample.wasStopped && lossDetector.highestPct - sample.pct >= LOSS_THRESHOLD_PCT;
+  const fallPct = subtractLevels(lossDetector.highestPct, sample.pct);
+  return sample.wasStopped && fallPct >= LOSS_THRESHOLD_PCT;
 }
 
 function updateLossDetector(lossDetector, sample) {
@@ -89,7 +96,8 @@ function getUnrecordedUsePct(tank, sample) {
 
 function acceptSample(result, sample) {
   const { tank } = result;
-  if (Math.abs(sample.pct - tank.recordedPct) > NOISE_BAND_PCT) recordChange(result, sample);
+  const changePct = subtractLevels(sample.pct, tank.recordedPct);
+  if (Math.abs(changePct) > NOISE_BAND_PCT) recordChange(result, sample);
   else tank.unrecordedUsePct = getUnrecordedUsePct(tank, sample);
   tank.lossDetector = updateLossDetector(tank.lossDetector, sample);
   tank.lastSample = sample;

@@ -21,6 +21,7 @@ describe('fuel used', () => {
 
   test.each([
     ['does not count sensor noise', [80, 78, 80, 78, 80], {}, 0],
+    ['does not count a fall of exactly 3 points', [64.4, 61.4, 61.4], {}, 0],
     ['does not count an outlier', [80, 0, 80], {}, 0],
     ['does not count repeated outliers', [80, 0, 80, 0, 80, 100, 80], RUNNING, 0],
     ['does not count a fall with the engine stopped', [80, 70, 70], STOPPED, 0],
@@ -110,6 +111,7 @@ describe('refills', () => {
 describe('suspected losses', () => {
   test.each([
     ['raises at the third sample 5 points under the highest level', [80, 75, 75, 75], 1],
+    ['raises exactly 5 points under a decimal level', [64.1, 59.1, 59.1, 59.1], 1],
     ['does not raise at the second sample', [80, 75, 75], 0],
     ['does not raise less than 5 points under', [80, 75.1, 75.1, 75.1], 0],
     ['raises at the third sample of a tank that is still draining', [80, 74, 68, 62], 1],
