@@ -24,16 +24,24 @@ const SECRET_PATTERNS = {
   normalizedInvitationCode: /\b[0-9A-HJKMNP-TV-Z]{12}\b/g,
 };
 
+/** Truncation can cut a surrogate pair in half, and Firestore refuses a lone surrogate. */
+function createReportTextSchema(maxLength) {
+  return z
+    .string()
+    .max(maxLength)
+    .overwrite((text) => text.toWellFormed());
+}
+
 const contextValueSchema = z.union([
-  z.string().max(MAX_CONTEXT_VALUE_LENGTH),
+  createReportTextSchema(MAX_CONTEXT_VALUE_LENGTH),
   z.number(),
   z.boolean(),
   z.null(),
 ]);
 
 export const errorReportSchema = z.object({
-  message: z.string().max(MAX_MESSAGE_LENGTH),
-  stack: z.string().max(MAX_STACK_LENGTH).nullable().default(null),
+  message: createReportTextSchema(MAX_MESSAGE_LENGTH),
+  stack: createReportTextSchema(MAX_STACK_LENGTH).nullable().default(null),
   context: z
     .record(z.string().regex(CONTEXT_KEY_PATTERN), contextValueSchema)
     .refine(

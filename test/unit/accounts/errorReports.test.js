@@ -40,6 +40,16 @@ test('redacts a context value whose key names a secret', () => {
   });
 });
 
+test('replaces the lone surrogates of a report', () => {
+  const report = { message: 'a\uD83D', stack: 'b\uD83D', context: { screen: 'c\uD83D' } };
+
+  expect(errorReportSchema.parse(report)).toEqual({
+    message: 'a\uFFFD',
+    stack: 'b\uFFFD',
+    context: { screen: 'c\uFFFD' },
+  });
+});
+
 describe('buildErrorReport', () => {
   test('truncates a large error to the limits of recordError', () => {
     const longText = 'x'.repeat(20_000);
