@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { quoteValue, validateInput } from '../domain/schemas/validate.js';
@@ -78,8 +79,20 @@ export function parseBody(schema, body) {
   return data;
 }
 
-function convertToGatewayError(error) {
+/** Whether Firestore refused a commit for being over 10 MiB, which no retry can change. */
+function isCommitTooLarge({ code, message }) {
+  return code === GrpcStatus.INVALID_ARGUMENT && /transaction too big|payload size/i.test(message);
+}
+
+export function convertToGatewayError(error) {
   if (error instanceof GatewayError) return error;
+  if (isCommitTooLarge(error)) {
+    return new GatewayError(
+      413,
+      'too_large',
+      'body makes too many changes for one commit; split it',
+    );
+  }
   logger.error('gateway request failed', error);
   return new GatewayError(503, 'unavailable', 'the request was not stored; send it again');
 }

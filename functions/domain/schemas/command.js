@@ -56,12 +56,15 @@ export const pollCommandsSchema = z.object({
   }).default(0),
 });
 
-/** Text or a number, such as a setpoint. Outputs text that Firestore can store, or null if blank. */
+/**
+ * Text or a number, such as a setpoint. Outputs text that Firestore can store, or null if blank.
+ * Long text is truncated, because refusing it would lose the command's outcome.
+ */
 function createAnswerTextSchema(label, maxLength) {
   return z.preprocess(
     (value) => (typeof value === 'number' ? String(value) : value),
-    createTextSchema({ label, maxLength, isOptional: true }).transform(
-      (text) => text.toWellFormed() || null,
+    createTextSchema({ label, maxLength: Infinity, isOptional: true }).transform(
+      (text) => text.slice(0, maxLength).toWellFormed() || null,
     ),
   );
 }

@@ -59,3 +59,10 @@ test('acknowledgeCommand replaces a lone surrogate in error', () => {
 
   expect(validateInput(acknowledgeCommandSchema, answer).data.error).toBe('E12 \uFFFD');
 });
+
+test('acknowledgeCommand keeps the first 500 characters of a longer error', () => {
+  const error = 'x'.repeat(501);
+  const answer = { gatewayId: 'GW-1', commandId: COMMAND_ID, status: 'failed', error };
+
+  expect(validateInput(acknowledgeCommandSchema, answer).data.error).toHaveLength(500);
+});
