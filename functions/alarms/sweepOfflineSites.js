@@ -1,5 +1,6 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
+import pMap from 'p-map';
 import { database } from '../common/database.js';
 import { readDocuments } from '../common/documents.js';
 import { updateOfflineAlarm } from '../domain/telemetry/monitoringState.js';
@@ -20,6 +21,22 @@ async function readLongestSilence(previousOfflineAfterMin) {
   return readings;
 }
 
+/** Yields a query of the overdue sites for each offlineAfterMin that has any. */
+async function* listDueQueries() {
+  let readings = await readLongestSilence(0);
+  while (readings) {
+    const { offlineAfterMin, lastSeenAt } = readings;
+    const cutoffMs = Date.now() - offlineAfterMin * MINUTE_MS;
+    if (lastSeenAt < cutoffMs) {
+      yield queryReadings()
+        .where('offlineAfterMin', '==', offlineAfterMin)
+        .where('lastSeenAt', '<', Timestamp.fromMillis(cutoffMs))
+        .orderBy('lastSeenAt');
+    }
+    readings = await readLongestSilence(offlineAfterMin);
+  }
+}
+
 /**
  * Raises offline for each site that has been silent for its organisation's offlineAfterMin. With
  * nothing due it costs one read per distinct offlineAfterMin, whatever the number of organisations.
@@ -27,18 +44,9 @@ async function readLongestSilence(previousOfflineAfterMin) {
 export const sweepOfflineSites = onSchedule(
   { schedule: 'every 1 minutes', timeoutSeconds: 300 },
   async () => {
-    let readings = await readLongestSilence(0);
-    while (readings) {
-      const { offlineAfterMin, lastSeenAt } = readings;
-      const cutoffMs = Date.now() - offlineAfterMin * MINUTE_MS;
-      if (lastSeenAt < cutoffMs) {
-        const dueQuery = queryReadings()
-          .where('offlineAfterMin', '==', offlineAfterMin)
-          .where('lastSeenAt', '<', Timestamp.fromMillis(cutoffMs))
-          .orderBy('lastSeenAt');
-        await updateSiteStates(dueQuery, updateOfflineAlarm);
-      }
-      readings = await readLongestSilence(offlineAfterMin);
-    }
+    await pMap(listDueQueries(), (dueQuery) => updateSiteStates(dueQuery, updateOfflineAlarm), {
+      concurrency: 1,
+      stopOnError: false,
+    });
   },
 );
