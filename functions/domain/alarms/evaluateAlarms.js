@@ -1,7 +1,16 @@
+import { round } from 'es-toolkit';
 import { isStale } from '../siteStatus.js';
 import { MINUTE_MS } from '../time.js';
 import { clearAlarm, getOpenAlarm, raiseAlarm } from './alarmState.js';
 import { ALARM_TYPES, findAlarmRule } from './alarmTypes.js';
+
+/** Rounding removes the binary error of a derived limit, such as 33.3 − 3. */
+const MARGIN_DECIMAL_COUNT = 9;
+
+function isPastLimit(value, limit, direction) {
+  const margin = round(value - limit, MARGIN_DECIMAL_COUNT);
+  return direction === 'below' ? margin < 0 : margin > 0;
+}
 
 /** A value that is neither active nor normal is inside the hysteresis band. */
 function classifyValue(rule, value, { organisation, asset }) {
@@ -10,7 +19,7 @@ function classifyValue(rule, value, { organisation, asset }) {
     return { isActive, isNormal: !isActive, severity: rule.severity };
   }
   const { threshold, clearLevel, criticalLevel } = rule.getLimits(organisation, asset);
-  const isPast = (limit) => (rule.direction === 'below' ? value < limit : value > limit);
+  const isPast = (limit) => isPastLimit(value, limit, rule.direction);
   return {
     isActive: isPast(threshold),
     isNormal: !isPast(clearLevel),
@@ -42,6 +51,6 @@ export function evaluateSilence(alarmState, { lastSeenAt, powerSource, offlineAf
   return raiseAlarm(alarmState, {
     ...event,
     severity: powerSource === 'battery' ? 'critical' : ALARM_TYPES.offline.severity,
-    timeMs: lastSeenAt + offlineAfterMin * MINUTE_MS,
+    timeMs: lastSeenAt + Math.round(offlineAfterMin * MINUTE_MS),
   });
 }

@@ -44,6 +44,14 @@ describe.each`
   });
 });
 
+test('clears at exactly the clear level of a decimal threshold', () => {
+  const site = createSiteModel({ thresholds: { highTempC: 33.3 } });
+
+  site.postSeries('AC-1', 'temperature_c', [34, 30.3]);
+
+  expect(site.listAlarms()).toMatchObject([{ clearedAt: getTimeAfter(5) }]);
+});
+
 test('dates an alarm from a buffer by its samples', () => {
   const site = createSiteModel();
 
@@ -171,6 +179,15 @@ describe('offline', () => {
     expect(createSilentSite(16).listAlarms()).toMatchObject([
       { type: 'offline', assetId: null, severity: 'major', raisedAt: getTimeAfter(15) },
     ]);
+  });
+
+  test('is dated in whole milliseconds, which its document id needs', () => {
+    const site = createSiteModel({ thresholds: { offlineAfterMin: 1.23456 } });
+    site.postValues({});
+
+    site.updateState(updateOfflineAlarm, getTimeAfter(2));
+
+    expect(site.listAlarms()).toMatchObject([{ raisedAt: START_MS + 74_074 }]);
   });
 
   test('is critical for a site last seen on battery', () => {
