@@ -55,10 +55,16 @@ function listForeignMessages(gateway, messages) {
   return messages.filter(({ gatewayId }) => getComparisonKey(gatewayId) !== expectedKey);
 }
 
+/** A gateway resends a request that got 404, so a repeat counts only towards the rate limit. */
 async function countForeignMessages(transaction, gateway, { foreignMessages, nowMs }) {
   const counter = enforceRateLimit(await readUnmatchedCounter(transaction, gateway), nowMs);
-  const messages = foreignMessages.map(({ gatewayId }) => ({ gatewayId, assetSerials: [null] }));
-  writeUnmatchedCounter(transaction, gateway, { counter, messages, nowMs });
+  const foreignRequestHash = hashRequest(foreignMessages, {});
+  const newMessages = foreignRequestHash === counter.foreignRequestHash ? [] : foreignMessages;
+  writeUnmatchedCounter(transaction, gateway, {
+    counter: { ...counter, foreignRequestHash },
+    messages: newMessages.map(({ gatewayId }) => ({ gatewayId, assetSerials: [null] })),
+    nowMs,
+  });
 }
 
 /** Adds every change that messages make to writer, and returns the response. */

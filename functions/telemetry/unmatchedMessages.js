@@ -5,7 +5,12 @@ import { decodeSnapshot, encodeDocument } from '../common/documents.js';
 import { getComparisonKey } from '../domain/text.js';
 
 const MAX_SOURCE_COUNT = 10;
-const INITIAL_COUNTER = { messageCount: 0, sources: [], requestTimesMs: [] };
+const INITIAL_COUNTER = {
+  messageCount: 0,
+  sources: [],
+  requestTimesMs: [],
+  foreignRequestHash: null,
+};
 
 function getCounterRef({ orgId, siteId }) {
   return getDocumentRef(orgId, 'unmatchedMessages', siteId);
@@ -17,7 +22,7 @@ function getSourceKey({ gatewayId, assetSerial }) {
 
 export async function readUnmatchedCounter(reader, gateway) {
   const [snapshot] = await reader.getAll(getCounterRef(gateway));
-  return decodeSnapshot(snapshot) ?? INITIAL_COUNTER;
+  return { ...INITIAL_COUNTER, ...decodeSnapshot(snapshot) };
 }
 
 /**
@@ -38,6 +43,7 @@ export function writeUnmatchedCounter(writer, gateway, { counter, messages, nowM
     messageCount: counter.messageCount + messages.length,
     sources: sources.slice(0, MAX_SOURCE_COUNT),
     requestTimesMs: counter.requestTimesMs,
+    foreignRequestHash: counter.foreignRequestHash,
     updatedAt: nowMs,
   };
   writer.set(getCounterRef(gateway), encodeDocument(document));

@@ -122,6 +122,16 @@ describe('404', () => {
     });
   });
 
+  test('counts a message that is sent again after its 404 once', async () => {
+    const site = await createEquippedSite(admin, { assetTypes: [] });
+    const message = { ...site.gateway.buildMessage({}), gatewayId: 'GW-X' };
+
+    await site.gateway.ingestTelemetry(message);
+    await site.gateway.ingestTelemetry(message);
+
+    expect((await readSiteDocument(admin, site, 'unmatchedMessages')).messageCount).toBe(1);
+  });
+
   test('counts a message with the key of a deleted site', async () => {
     const site = await createEquippedSite(admin);
     await site.gateway.reportValues(LOW_FUEL);
