@@ -1,6 +1,6 @@
 import { ALARM_TYPES, SEVERITIES } from '@mastwatch/functions/domain/alarms/alarmTypes';
-import { UNGROUPED_NAME } from '@mastwatch/functions/domain/schemas/group';
 import { POWER_SOURCE_SYMBOLS, SEVERITY_SYMBOLS, SITE_STATUS_SYMBOLS } from '../../theme/symbols';
+import { listGroupOptions as listSingleGroupOptions } from '../admin/groups';
 import { createSearchMatcher } from '../text';
 import { countSiteAlarms } from './siteAlarms';
 import { isOnBattery } from './sitePower';
@@ -46,11 +46,7 @@ export const ALARM_OPTIONS = [
 ];
 
 export function listGroupOptions(groups) {
-  return [
-    { value: ALL_GROUPS, label: 'All groups' },
-    ...groups.map((group) => ({ value: group.id, label: group.name })),
-    { value: null, label: UNGROUPED_NAME },
-  ];
+  return [{ value: ALL_GROUPS, label: 'All groups' }, ...listSingleGroupOptions(groups)];
 }
 
 function findOption(options, value) {

@@ -87,9 +87,9 @@ export const SiteRow = memo(function SiteRow({ site, energyText, isSelected, onT
           </View>
           {alarmCount > 0 ? <Badge icon="bell" label={alarmCount} color={severity} /> : null}
         </Row>
-        <Row gap="xs" justify="space-between" isWrapping>
+        <Row gap="xs" isWrapping>
           <IconLabel {...power} />
-          <AppText variant="caption" color="textMuted">
+          <AppText variant="caption" color="textMuted" style={styles.age}>
             {upperFirst(ageText)}
           </AppText>
         </Row>
@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: SPACE.md },
   dot: { alignSelf: 'flex-start', height: TYPE.button.lineHeight, justifyContent: 'center' },
   titles: { flex: 1 },
+  age: { marginLeft: 'auto' },
   shrinkable: { flexShrink: 1 },
 });
