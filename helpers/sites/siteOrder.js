@@ -34,8 +34,8 @@ export function sortByBackup(sites) {
 /** A bucket sort, because it runs over the whole fleet whenever one site changes. */
 function sortByUrgency(sites) {
   const buckets = Array.from({ length: URGENCY_RANK_COUNT }, () => []);
-  for (const site of sites) buckets[getUrgencyRank(site)].push(site);
-  return buckets.flatMap(sortByBackup);
+  for (const site of sortByBackup(sites)) buckets[getUrgencyRank(site)].push(site);
+  return [].concat(...buckets);
 }
 
 function sortByEnergy(sites, totalsBySiteId) {
