@@ -1,4 +1,4 @@
-import { partition, sumBy, uniqBy } from 'es-toolkit';
+import { partition, pick, sumBy, uniqBy } from 'es-toolkit';
 import { DAY_MS } from '../time.js';
 import { applyMessage } from './applyMessage.js';
 import { correctMessageTimes } from './gatewayClock.js';
@@ -77,8 +77,11 @@ export function applyRequest(storedState, { messages, hash }, context) {
   const { assets, nowMs } = context;
   const isRepeat = storedState.previousRequest?.hash === hash;
   const storedPoints = isRepeat ? storedState.previousRequest.newerPoints : storedState.points;
+  const clockState = isRepeat
+    ? storedState.previousRequest.clockState
+    : pick(storedState, ['clockFault', 'clockLag']);
 
-  const clock = correctMessageTimes(storedState, messages, nowMs);
+  const clock = correctMessageTimes(clockState, messages, nowMs);
   const assetIndex = indexAssets(assets);
   const classifiedMessages = clock.messages.map((message) =>
     classifyPoints(message, assetIndex, storedPoints),
@@ -97,7 +100,7 @@ export function applyRequest(storedState, { messages, hash }, context) {
     clockFault: clock.clockFault,
     clockLag: clock.clockLag,
     rejectedPoints: updateRejections(storedState.rejectedPoints, response.rejectedPoints, nowMs),
-    previousRequest: { hash, newerPoints: pickNewerPoints(storedPoints, lateSamples) },
+    previousRequest: { hash, clockState, newerPoints: pickNewerPoints(storedPoints, lateSamples) },
   };
   return { ...applyMessages(state, classifiedMessages, context), response };
 }

@@ -55,10 +55,12 @@ export function correctMessageTimes(clockState, messages, nowMs) {
   const newestPlausibleMessage = sortedMessages.findLast((message) => !isImplausible(message));
   const lagMs = nowMs - (newestPlausibleMessage?.timeMs ?? nowMs);
   const { clockLag, isClockSlow } = trackLag(clockState, lagMs, nowMs);
+  // The older messages in a fast clock's buffer look plausible, but have the same error.
+  const isClockFast = clockState.clockFault?.offsetMs < 0 && isAhead(sortedMessages.at(-1));
 
   const [wrongMessages, correctMessages] = partition(
     sortedMessages,
-    (message) => isClockSlow || isImplausible(message),
+    (message) => isClockSlow || isClockFast || isImplausible(message),
   );
   if (wrongMessages.length === 0) {
     // A delayed request does not show that the clock was set, so only a timely one ends a fault.

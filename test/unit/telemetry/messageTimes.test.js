@@ -176,6 +176,27 @@ describe('a wrong clock', () => {
     ]);
   });
 
+  test('shifts the whole buffer of a clock that is known to be ahead', () => {
+    const site = createSiteModel();
+    site.postBody(buildFuelMessage(80, START_MS + HOUR_MS));
+
+    site.postBody(
+      [
+        buildFuelMessage(70, getTimeAfter(30) + HOUR_MS),
+        buildFuelMessage(60, getTimeAfter(75) + HOUR_MS),
+        buildFuelMessage(50, getTimeAfter(120) + HOUR_MS),
+      ],
+      getTimeAfter(120),
+    );
+
+    expect(site.trendSamples).toMatchObject([
+      { value: 80, timeMs: START_MS },
+      { value: 70, timeMs: getTimeAfter(30) },
+      { value: 60, timeMs: getTimeAfter(75) },
+      { value: 50, timeMs: getTimeAfter(120) },
+    ]);
+  });
+
   test('dates nothing decades ago when the clock jumps inside a batch', () => {
     const site = createSiteModel();
 
