@@ -9,7 +9,7 @@ import { describeFleet } from '../sample/describeFleet.js';
 import { startFleet } from '../sample/startFleet.js';
 
 const PHONE_TEXT = {
-  lan: "scan Metro's QR code above. Everyone on this network can reach the emulators.",
+  lan: "scan Metro's QR code. Everyone on this network can reach the emulators.",
   loopback: 'restart with: npm run dev -- --lan',
 };
 
