@@ -34,6 +34,8 @@ export async function requestPasswordReset({ email }) {
 
 /** Rejects unless password is the signed-in user's. It renews the session's sign-in time. */
 export async function verifyPassword(password) {
+  // The app opens from its cache before Auth has restored the user.
+  await applyTimeout(getAuth().authStateReady());
   const user = getAuth().currentUser;
   const credential = EmailAuthProvider.credential(user.email, password);
   await applyTimeout(reauthenticateWithCredential(user, credential));

@@ -4,7 +4,7 @@ import { attemptAsync, delay, omit } from 'es-toolkit';
 import { callFunction } from '../api/callables';
 import { COMMIT_MARGIN_MS, fetchCommand } from '../api/commands';
 import { readRefusal } from '../helpers/commands/refusals';
-import { getServerNowMs } from './clockStore';
+import { getServerNowMs, useClockStore } from './clockStore';
 import { createMemberStore } from './memberStores';
 import { getOrgId } from './sessionStore';
 
@@ -53,12 +53,13 @@ async function recoverOutcome(data) {
   updateRequest(data, { phase: 'checking' });
 
   while (isTracked(data)) {
-    const isReadConclusive = getServerNowMs() > expiresAtMs + COMMIT_MARGIN_MS;
+    const { isSynced, nowMs } = useClockStore.getState();
+    const isReadConclusive = isSynced && nowMs > expiresAtMs + COMMIT_MARGIN_MS;
     const [readError, command] = await attemptAsync(() => fetchCommand(getOrgId(), data.commandId));
     if (command) return { isAccepted: true, refusal: null };
     if (!readError && isReadConclusive) break;
 
-    if (!readError && !refusal && getServerNowMs() < expiresAtMs) {
+    if (!readError && !refusal && isTracked(data) && getServerNowMs() < expiresAtMs) {
       const outcome = await callSendCommand(data);
       if (outcome.isAccepted) return outcome;
       refusal = outcome.refusal;
@@ -68,7 +69,10 @@ async function recoverOutcome(data) {
   return { isAccepted: false, refusal: refusal ?? { reason: 'not_received' } };
 }
 
-/** Sends fields, sendCommand's data without expiresAt. Resolves to {isAccepted, refusal}. */
+/**
+ * Sends fields, sendCommand's data without expiresAt. Resolves to {isAccepted, refusal}. With
+ * neither, the member's session ended first.
+ */
 export async function sendCommandRequest(siteId, fields) {
   const { commandId, assetId, action } = fields;
   const expiresAt = new Date(getServerNowMs() + REQUEST_LIFETIME_MS).toISOString();
@@ -80,7 +84,8 @@ export async function sendCommandRequest(siteId, fields) {
   const firstOutcome = await callSendCommand(data);
   const isAnswered = firstOutcome.isAccepted || firstOutcome.refusal !== null;
   const outcome = isAnswered ? firstOutcome : await recoverOutcome(data);
-  if (!outcome.isAccepted) updateRequest(data, { phase: 'refused', refusal: outcome.refusal });
-  else if (isTracked(data)) removeCommandRequest(assetId);
+  if (!isTracked(data)) return { isAccepted: false, refusal: null };
+  if (outcome.isAccepted) removeCommandRequest(assetId);
+  else updateRequest(data, { phase: 'refused', refusal: outcome.refusal });
   return outcome;
 }

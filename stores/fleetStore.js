@@ -19,7 +19,7 @@ export const useFleetStore = createMemberStore(() => ({
   isLoaded: false,
   /** Whether every listener is in sync with the server. */
   isLive: false,
-  /** When the data was last in sync; meaningful while isLive is false. */
+  /** When the data was last known to be in sync; null while that is now. */
   syncedAt: null,
 }));
 
@@ -38,9 +38,17 @@ export function overlaySiteStatuses(statuses) {
   if (changes.size > 0) useFleetStore.setState(applySiteChanges(fleet, changes));
 }
 
+/**
+ * A suspended app learns of a lost connection only when it resumes. This sets the time that such an
+ * interruption will report; null restores the time of the interruption itself.
+ */
+export function setFleetSyncTime(syncedAt) {
+  if (useFleetStore.getState().isLive) useFleetStore.setState({ syncedAt });
+}
+
 function markFleetInterrupted() {
-  if (!useFleetStore.getState().isLive) return;
-  useFleetStore.setState({ isLive: false, syncedAt: getServerNowMs() });
+  const { isLive, syncedAt } = useFleetStore.getState();
+  if (isLive) useFleetStore.setState({ isLive: false, syncedAt: syncedAt ?? getServerNowMs() });
 }
 
 /** Listens to the organisation's sites, groups and open alarms. Returns the unsubscribe function. */
@@ -57,7 +65,8 @@ export function watchFleet(orgId, onError) {
       onInterrupted,
       onData: (data) => {
         unsyncedNames.delete(name);
-        const syncState = unsyncedNames.size === 0 ? { isLoaded: true, isLive: true } : {};
+        const hasBecomeLive = unsyncedNames.size === 0 && !useFleetStore.getState().isLive;
+        const syncState = hasBecomeLive ? { isLoaded: true, isLive: true, syncedAt: null } : {};
         useFleetStore.setState({ ...getUpdate(data), ...syncState });
       },
       onError: (error) => {

@@ -43,12 +43,12 @@ function restoreEntries(resource, rows) {
 export function saveOfflineCache() {
   return runExclusively(async () => {
     const { status, user, member, organisation } = useSessionStore.getState();
-    const { isLoaded, isLive, syncedAt, sites, groups, openAlarms } = useFleetStore.getState();
+    const { isLoaded, syncedAt, sites, groups, openAlarms } = useFleetStore.getState();
     if (status !== 'member' || !isLoaded) return;
     await writeCache({
       summary: {
         session: { user, member, organisation },
-        syncedAt: isLive ? getServerNowMs() : syncedAt,
+        syncedAt: syncedAt ?? getServerNowMs(),
         clockOffsetMs: useClockStore.getState().offsetMs,
         figures: useFiguresStore.getState(),
       },

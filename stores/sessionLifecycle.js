@@ -5,8 +5,14 @@ import { noop } from 'es-toolkit';
 import { disconnectFirestore, reconnectFirestore } from '../api/connection';
 import { watchAuthUser } from '../api/session';
 import { isUnexpectedError } from '../helpers/errorMessages';
-import { advanceClock, syncClock, useClockStore } from './clockStore';
-import { selectIsOffline, setServerState, useConnectionStore } from './connectionStore';
+import { advanceClock, getServerNowMs, syncClock, useClockStore } from './clockStore';
+import {
+  selectIsOffline,
+  setServerState,
+  startConnectTimeout,
+  useConnectionStore,
+} from './connectionStore';
+import { setFleetSyncTime } from './fleetStore';
 import { watchMembership } from './membership';
 import { resetMemberStores } from './memberStores';
 import {
@@ -35,6 +41,7 @@ function handleError(error) {
 function clearMemberData(sessionChanges) {
   useSessionStore.setState({ error: null, ...sessionChanges });
   resetMemberStores();
+  resetStore(useToastStore);
   clearOfflineCache().catch(handleError);
 }
 
@@ -60,9 +67,13 @@ function recoverSession() {
     syncClock().catch(handleError);
 }
 
+function handleClockChange({ isSynced }, { isSynced: wasSynced }) {
+  if (wasSynced && !isSynced) recoverSession();
+}
+
 function handleAuthUser(user) {
-  stopListeners();
   if (!user || user.uid !== useSessionStore.getState().user?.uid) {
+    stopListeners();
     clearMemberData({ user, status: user ? 'loading' : 'signedOut', wasRemoved: false });
   }
   if (!user) return;
@@ -80,18 +91,19 @@ function handleNetworkChange(hasNetwork) {
 function handleForegroundChange(isForeground) {
   focusManager.setFocused(isForeground);
   if (!isForeground) {
-    backgroundStartMs = Date.now();
+    backgroundStartMs = getServerNowMs();
+    setFleetSyncTime(backgroundStartMs);
     saveOfflineCache().catch(handleError);
     return;
   }
   const isConnectionSuspect =
-    backgroundStartMs !== null && Date.now() - backgroundStartMs > RECONNECT_AFTER_BACKGROUND_MS;
+    backgroundStartMs !== null &&
+    getServerNowMs() - backgroundStartMs > RECONNECT_AFTER_BACKGROUND_MS;
+  setFleetSyncTime(isConnectionSuspect ? backgroundStartMs : null);
   backgroundStartMs = null;
   if (isConnectionSuspect && useConnectionStore.getState().hasNetwork)
     reconnectFirestore().catch(handleError);
-  // The phone's clock may have been changed meanwhile.
-  useClockStore.setState({ isSynced: false });
-  recoverSession();
+  advanceClock();
 }
 
 /** Runs the session until the returned function is called, which also empties the stores. */
@@ -106,11 +118,15 @@ export function startSession(services) {
   const unsubscribes = [
     services.network.subscribe(handleNetworkChange),
     services.appState.subscribe(handleForegroundChange),
+    useClockStore.subscribe(handleClockChange),
   ];
 
   async function openSession() {
     await restoreOfflineCache().catch(handleError);
-    if (!isStopped) unsubscribes.push(watchAuthUser(handleAuthUser), startCacheSaving(handleError));
+    if (isStopped) return;
+    // Auth checks a stored user with the server first, which takes up to a minute on a bad signal.
+    startConnectTimeout();
+    unsubscribes.push(watchAuthUser(handleAuthUser), startCacheSaving(handleError));
   }
 
   openSession();
@@ -119,7 +135,9 @@ export function startSession(services) {
     timers.forEach(clearInterval);
     unsubscribes.forEach((unsubscribe) => unsubscribe());
     stopListeners();
-    [useSessionStore, useConnectionStore, useClockStore, useToastStore].forEach(resetStore);
+    focusManager.setFocused(undefined);
+    // hasNetwork stays: Android can reopen the app in this process, with Firestore still disconnected.
+    [useSessionStore, useClockStore, useToastStore].forEach(resetStore);
     resetMemberStores();
   };
 }

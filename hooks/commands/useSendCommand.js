@@ -2,7 +2,7 @@ import { ACTIONS } from '@mastwatch/functions/domain/commands/actions';
 import { listWarnings } from '@mastwatch/functions/domain/commands/warnings';
 import { union } from 'es-toolkit';
 import { useEffect, useRef, useState } from 'react';
-import { syncClock, useClockStore } from '../../stores/clockStore';
+import { invalidateClock, useClockStore } from '../../stores/clockStore';
 import {
   removeCommandRequest,
   sendCommandRequest,
@@ -46,14 +46,14 @@ export function useSendCommand({ site, asset, action, plant, isPlantLive }) {
     const fields = { commandId, assetId: asset.id, action, parameters, acceptedWarnings: warnings };
     const { isAccepted, refusal } = await sendCommandRequest(site.id, fields);
     setOutcome({ commandId, isAccepted, refusal });
-    if (isAccepted) return;
+    if (!refusal) return;
 
     // A refusal that the user has not seen stays in the store, for the site's screens to show.
     if (isMountedRef.current) removeCommandRequest(asset.id);
     else showToast(`Not sent: ${ACTIONS[action].label} at ${site.name}`);
     haptics.playWarning();
-    // A change of the phone's clock would otherwise expire every request.
-    if (refusal.reason === 'request_expired') await syncClock();
+    // A wrong clock offset would otherwise expire every request.
+    if (refusal.reason === 'request_expired') invalidateClock();
   });
 
   const state = { warnings, send, refusal: null, acceptedCommandId: null };

@@ -15,6 +15,7 @@ import {
   openAsset,
   restorePhone,
   shiftPhoneClock,
+  skipTime,
 } from '../support/phone/commands';
 
 const RUNNING = { status: 'succeeded', resultState: 'running' };
@@ -205,7 +206,7 @@ describe('without an answer from sendCommand', () => {
     await screen.findByText('No answer yet. The command may have been sent.');
     await pressControl('Close');
 
-    shiftPhoneClock(17_000);
+    skipTime(17_000);
 
     await screen.findByRole('button', { name: 'Dismiss' });
     expect(screen.getByText('No connection to Mastwatch — command not sent')).toBeOnTheScreen();
@@ -233,8 +234,8 @@ describe('tracking', () => {
     services.appState.setValue(false);
     services.network.setValue(false);
     await site.gateway.acknowledgeCommand({ commandId, ...RUNNING });
-    shiftPhoneClock(120_000);
-    await screen.findByText('The outcome will show once this phone is back online.');
+    skipTime(120_000);
+    await screen.findByText('Status unknown');
 
     services.appState.setValue(true);
     services.network.setValue(true);

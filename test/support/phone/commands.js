@@ -29,6 +29,16 @@ export function shiftPhoneClock(offsetMs) {
   Date.now = () => getRealNow() + offsetMs;
 }
 
+/** Moves the phone's clock and getServerTime's answers forward together, until restorePhone. */
+export function skipTime(durationMs) {
+  const previousFetch = globalThis.fetch;
+  shiftPhoneClock(durationMs);
+  globalThis.fetch = async (input, init) =>
+    String(input).endsWith('/getServerTime')
+      ? Response.json({ result: { serverTimeMs: Date.now() } })
+      : previousFetch(input, init);
+}
+
 /**
  * Passes each sendCommand request to handleRequest(forwardRequest), until restorePhone. Like
  * fetch, handleRequest resolves to the response or rejects.
