@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps';
 import { MAP_STYLES } from '../theme/mapStyles';
 
@@ -26,7 +26,8 @@ function StaticMarker({ marker }) {
       tracksViewChanges={isTracked}
       onPress={() => marker.onPress()}
     >
-      {marker.content}
+      {/* A marker takes the size of its first native child, which must not be flattened away. */}
+      <View collapsable={false}>{marker.content}</View>
     </Marker>
   );
 }

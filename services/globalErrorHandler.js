@@ -3,8 +3,9 @@ import { delay } from 'es-toolkit';
 /** React Native's own handler ends the process after a fatal error, so the report goes first. */
 const REPORT_TIMEOUT_MS = 2000;
 
+/** Reports uncaught errors and unhandled promise rejections. */
 export function installGlobalErrorHandler(reportError) {
-  const { ErrorUtils } = globalThis;
+  const { ErrorUtils, HermesInternal } = globalThis;
   const defaultHandler = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler(async (error, isFatal) => {
     await Promise.race([
@@ -12,5 +13,13 @@ export function installGlobalErrorHandler(reportError) {
       delay(REPORT_TIMEOUT_MS),
     ]);
     defaultHandler(error, isFatal);
+  });
+  // React Native tracks rejections only in development builds.
+  HermesInternal.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, error) => {
+      console.error('unhandled promise rejection:', error);
+      reportError(error, { source: 'promise' });
+    },
   });
 }
