@@ -1,11 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { Portal } from 'react-native-paper';
+import { SheetHost } from '../components/sheets/SheetHost';
 import { Toast } from '../components/states/Toast';
 import { useMember, useSession } from '../hooks/useSession';
 import { AlarmOverlay } from '../screens/alarms/AlarmOverlay';
 import { UnlockGate } from '../screens/auth/UnlockGate';
-import { LINKING } from './linking';
+import { keepTabsAtRoot, LINKING } from './linking';
 import { ROUTES } from './routes';
 
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
@@ -22,10 +22,11 @@ export function RootNavigator({ theme }) {
   return (
     <NavigationContainer theme={theme} linking={LINKING} documentTitle={{ enabled: false }}>
       <UnlockGate>
-        <Portal.Host>
+        <SheetHost>
           <Stack.Navigator
             screenOptions={SCREEN_OPTIONS}
             UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+            UNSTABLE_router={keepTabsAtRoot}
           >
             {ROUTES.filter(({ audience }) => audiences.includes(audience)).map(
               ({ name, component }) => (
@@ -33,7 +34,7 @@ export function RootNavigator({ theme }) {
               ),
             )}
           </Stack.Navigator>
-        </Portal.Host>
+        </SheetHost>
         {isMember ? <AlarmOverlay /> : null}
       </UnlockGate>
       <Toast />

@@ -11,3 +11,19 @@ export const LINKING = {
     },
   },
 };
+
+/**
+ * Overrides for the stack's router. React Navigation restores a link that arrived before sign-in as
+ * the only route, which would leave no way back to Home.
+ */
+export function keepTabsAtRoot(router) {
+  return {
+    getRehydratedState(state, options) {
+      if (state.stale === false) return state;
+      const isMissingTabs =
+        options.routeNames.includes('Tabs') && !state.routes.some(({ name }) => name === 'Tabs');
+      const fullState = isMissingTabs ? { routes: [{ name: 'Tabs' }, ...state.routes] } : state;
+      return router.getRehydratedState(fullState, options);
+    },
+  };
+}

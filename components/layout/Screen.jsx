@@ -62,7 +62,10 @@ export function Screen({ toolbar, footer, isScrollable = true, children, ...head
         <View style={[CONTENT_COLUMN_STYLE, styles.fill]}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom }} style={{ backgroundColor }}>
+        <KeyboardStickyView
+          offset={{ opened: bottomPadding - SPACE.lg }}
+          style={{ backgroundColor }}
+        >
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[CONTENT_COLUMN_STYLE, styles.footer, { paddingBottom: bottomPadding }]}

@@ -34,6 +34,38 @@ function OptionRows({ options, value, onSelect, isLong }) {
 }
 
 /**
+ * The query lives inside the sheet. The sheet's portal passes props on one render late, and a native
+ * input whose value lags is reset to it, which moves the cursor and drops letters.
+ */
+function SearchableOptions({ options, searchPlaceholder, Chooser, ...chooserProps }) {
+  const [query, setQuery] = useState('');
+  const matchingOptions = useMemo(() => {
+    if (!query) return options;
+    const isMatch = createSearchMatcher(query);
+    return options.filter(({ label, description = '', searchText }) =>
+      isMatch(searchText ?? normalizeSearchText(`${label} ${description}`)),
+    );
+  }, [options, query]);
+
+  return (
+    <>
+      {searchPlaceholder ? (
+        <SearchField placeholder={searchPlaceholder} value={query} onChange={setQuery} />
+      ) : null}
+      {matchingOptions.length > 0 ? (
+        <Chooser {...chooserProps} options={matchingOptions} />
+      ) : (
+        <View style={[styles.noOptions, chooserProps.isLong && LONG_LIST_STYLE]}>
+          <AppText color="textMuted" align="center">
+            {query ? `Nothing matches “${query}”.` : 'There is nothing to choose yet.'}
+          </AppText>
+        </View>
+      )}
+    </>
+  );
+}
+
+/**
  * Chooses one of options, [{value, label, description?, icon?, color?, searchText?}], and closes.
  * searchPlaceholder adds a search field. Chooser draws the options that match.
  */
@@ -45,15 +77,7 @@ export function OptionSheet({
   Chooser = OptionRows,
   ...sheetProps
 }) {
-  const [query, setQuery] = useState('');
   const isLong = Boolean(searchPlaceholder) || isLongList(options);
-  const matchingOptions = useMemo(() => {
-    if (!query) return options;
-    const isMatch = createSearchMatcher(query);
-    return options.filter(({ label, description = '', searchText }) =>
-      isMatch(searchText ?? normalizeSearchText(`${label} ${description}`)),
-    );
-  }, [options, query]);
 
   function selectAndClose(selectedValue) {
     sheetProps.onClose();
@@ -62,23 +86,14 @@ export function OptionSheet({
 
   return (
     <Sheet {...sheetProps} isScrollable={!isLong}>
-      {searchPlaceholder ? (
-        <SearchField placeholder={searchPlaceholder} value={query} onChange={setQuery} />
-      ) : null}
-      {matchingOptions.length > 0 ? (
-        <Chooser
-          options={matchingOptions}
-          value={value}
-          onSelect={selectAndClose}
-          isLong={isLong}
-        />
-      ) : (
-        <View style={[styles.noOptions, isLong && LONG_LIST_STYLE]}>
-          <AppText color="textMuted" align="center">
-            {query ? `Nothing matches “${query}”.` : 'There is nothing to choose yet.'}
-          </AppText>
-        </View>
-      )}
+      <SearchableOptions
+        options={options}
+        value={value}
+        onSelect={selectAndClose}
+        isLong={isLong}
+        searchPlaceholder={searchPlaceholder}
+        Chooser={Chooser}
+      />
     </Sheet>
   );
 }

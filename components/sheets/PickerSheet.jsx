@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useColors } from '../../hooks/useColors';
 import { FONTS } from '../../theme/tokens';
 import { Button } from '../controls/Button';
@@ -19,6 +19,7 @@ function OptionWheel({ options, value, onSelect }) {
         testID="picker-wheel"
         selectedValue={selectedIndex}
         onValueChange={(index) => setDraftValue(options[index].value)}
+        style={styles.wheel}
         itemStyle={{ color: colors.text, fontFamily: FONTS.medium, fontSize: 18 }}
       >
         {options.map((option, index) => (
@@ -37,3 +38,8 @@ function OptionWheel({ options, value, onSelect }) {
 export function PickerSheet(props) {
   return <OptionSheet {...props} Chooser={Platform.OS === 'ios' ? OptionWheel : undefined} />;
 }
+
+const styles = StyleSheet.create({
+  // Above the keyboard the wheel loses its outer rows, so that Done stays visible.
+  wheel: { flexShrink: 1, justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,25 +1,29 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
-import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../../hooks/useColors';
+import { useSheetRegistration } from '../../hooks/useOpenSheets';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACE } from '../../theme/tokens';
 import { ControlFillContext } from '../controls/controlFill';
 import { AppText } from '../display/AppText';
 import { Column, Row } from '../layout/Stack';
+import { SheetScrollView } from './SheetScrollView';
 
+/** The latest subscriber gets the button first, so a render must not subscribe again. */
 function useHardwareBack(onBack) {
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, []);
 }
 
 function SheetHeader({ title, subtitle, leading, onClose }) {
@@ -55,6 +59,7 @@ function SheetPanel({ isScrollable = true, children, ...headerProps }) {
   const insets = useSafeAreaInsets();
   const contentStyle = [styles.content, { paddingBottom: insets.bottom + SPACE.lg }];
   useHardwareBack(onClose);
+  useSheetRegistration();
 
   return (
     <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
@@ -76,19 +81,14 @@ function SheetPanel({ isScrollable = true, children, ...headerProps }) {
         style={[styles.positioner, { paddingTop: insets.top + SPACE.xxl }]}
       >
         <Animated.View
-          entering={SlideInDown.duration(MOTION_DURATION_MS)}
+          // SlideInDown ends at the position of the first layout, even if the height has changed.
+          entering={FadeInDown.duration(MOTION_DURATION_MS)}
           style={[styles.panel, { backgroundColor: colors.surface }]}
         >
           <SheetHeader {...headerProps} />
           <ControlFillContext value="background">
             {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                bounces={false}
-                contentContainerStyle={contentStyle}
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView contentContainerStyle={contentStyle}>{children}</SheetScrollView>
             ) : (
               <View style={[contentStyle, styles.shrinkable]}>{children}</View>
             )}

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useToast } from '../../hooks/useToast';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme/tokens';
@@ -9,12 +10,19 @@ const DURATION_MS = 3000;
 /** Shows the message of useShowToast, above the tab bar or a screen's main button. */
 export function Toast() {
   const { message, isVisible, hideToast } = useToast();
+
+  // Snackbar's own live region is silent on iOS.
+  useEffect(() => {
+    if (isVisible) AccessibilityInfo.announceForAccessibility(message);
+  }, [isVisible, message]);
+
   return (
     <Snackbar
       key={message}
       visible={isVisible}
       duration={DURATION_MS}
       onDismiss={hideToast}
+      accessibilityLiveRegion="none"
       pointerEvents="none"
       wrapperStyle={styles.wrapper}
       style={styles.toast}

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@mastwatch/functions/domain/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment-timezone';
+import { Linking } from 'react-native';
 import { EMULATOR_ENVIRONMENT, PROJECT_ID } from '../../dev/emulatorConfig';
 import { useSessionStore } from '../../stores/sessionStore';
 import {
@@ -68,6 +69,19 @@ describe('sign-in', () => {
     await pressControl('Sign in');
 
     expect(await screen.findByText(/^Can’t reach Mastwatch/)).toBeOnTheScreen();
+  });
+
+  test('opens a link that arrived while signed out, with Home behind it', async () => {
+    await renderApp();
+    await screen.findByLabelText('E-mail');
+    const [, openLink] = Linking.addEventListener.mock.lastCall;
+    openLink({ url: 'mastwatch://alarms' });
+    await signIn(admin);
+    await screen.findByText('No open alarms');
+
+    await pressControl('Back');
+
+    expect(await screen.findByLabelText('Home tab')).toBeOnTheScreen();
   });
 
   test('sends a password reset link to the typed address', async () => {
