@@ -1,3 +1,5 @@
+import { formatExactNumber } from '@mastwatch/functions/domain/text';
+
 export const MISSING_VALUE = '—';
 
 const THOUSANDS_PATTERN = /\B(?=(\d{3})+$)/g;
@@ -29,4 +31,11 @@ export function formatPointValue(definition, value) {
 /** Formats "1 site" or "1,200 sites". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Formats "× 0.1 − 40". A scale of 1 and an offset of 0 are left out. */
+export function formatLinearConversion({ scale, offset }) {
+  const scaleText = scale === 1 ? '' : `× ${formatExactNumber(scale)}`;
+  const offsetText = offset === 0 ? '' : `${offset < 0 ? '−' : '+'} ${Math.abs(offset)}`;
+  return `${scaleText} ${offsetText}`.trim();
 }

@@ -1,15 +1,7 @@
+import { deleteMatchingDocuments } from '../common/bulkWrites.js';
 import { database, getOrganisationRef } from '../common/database.js';
-import { readPages } from '../common/documents.js';
 import { deleteAuthUser } from './authUsers.js';
 import { accountDeletionsRef, errorReportsRef } from './references.js';
-
-async function deleteMatchingDocuments(query) {
-  for await (const snapshots of readPages(query.select())) {
-    const batch = database.batch();
-    for (const snapshot of snapshots) batch.delete(snapshot.ref);
-    await batch.commit();
-  }
-}
 
 /** Carries out an accountDeletions document and then deletes it. Every step can be repeated. */
 export async function finishAccountDeletion({ id: userId, orgId }) {

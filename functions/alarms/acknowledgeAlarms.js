@@ -2,8 +2,8 @@ import { uniq } from 'es-toolkit';
 import { writeAuditEntry } from '../common/audit.js';
 import { defineMemberCallable } from '../common/callables.js';
 import { database, getDocumentRef } from '../common/database.js';
-import { decodeSnapshot, encodeDocument } from '../common/documents.js';
-import { createNotFoundError, createPermissionError } from '../common/errors.js';
+import { encodeDocument, requireDocumentsById } from '../common/documents.js';
+import { createPermissionError } from '../common/errors.js';
 import { clearAlarms } from '../domain/alarms/alarmState.js';
 import { ALARM_TYPES } from '../domain/alarms/alarmTypes.js';
 import { canOperateSite } from '../domain/permissions.js';
@@ -13,14 +13,6 @@ import { getAlarmId } from './alarmDocuments.js';
 
 function listSiteIds(alarms) {
   return uniq(alarms.map((alarm) => alarm.siteId));
-}
-
-async function requireAlarms(transaction, orgId, alarmIds) {
-  const alarmRefs = alarmIds.map((alarmId) => getDocumentRef(orgId, 'alarms', alarmId));
-  const snapshots = await transaction.getAll(...alarmRefs);
-  const missingSnapshot = snapshots.find((snapshot) => !snapshot.exists);
-  if (missingSnapshot) throw createNotFoundError('alarms', missingSnapshot.id);
-  return snapshots.map(decodeSnapshot);
 }
 
 /** Reads the sites without locking them against ingest. A deleted site counts as ungrouped. */
@@ -62,7 +54,11 @@ export const acknowledgeAlarms = defineMemberCallable(
   ({ member, data: { alarmIds, note }, nowMs }) =>
     database.runTransaction(async (transaction) => {
       const { orgId } = member;
-      const requestedAlarms = await requireAlarms(transaction, orgId, alarmIds);
+      const requestedAlarms = await requireDocumentsById(transaction, {
+        orgId,
+        collectionName: 'alarms',
+        ids: alarmIds,
+      });
       await requireScope(member, listSiteIds(requestedAlarms));
       const alarms = requestedAlarms.filter((alarm) => alarm.ackBy === null);
       if (alarms.length === 0) return { acknowledgedCount: 0 };

@@ -2,9 +2,10 @@
  * Code holds times as epoch milliseconds. Firestore holds a Timestamp in every field that is
  * named "ts" or "start" or ends in "At".
  */
-import { isPlainObject, mapValues } from 'es-toolkit';
+import { compact, isPlainObject, mapValues, uniq } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 import { decodeTimestamps } from '../domain/timestamps.js';
+import { getDocumentRef } from './database.js';
 import { createNotFoundError } from './errors.js';
 
 function isTimeField(fieldName) {
@@ -53,4 +54,26 @@ export async function* readPages(query, pageSize = 250) {
     if (page.size < pageSize) return;
     page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
   }
+}
+
+/** Reads documentRefs in one request and returns the documents that exist. */
+export async function readExistingDocuments(transaction, documentRefs) {
+  if (documentRefs.length === 0) return [];
+  const snapshots = await transaction.getAll(...documentRefs);
+  return compact(snapshots.map(decodeSnapshot));
+}
+
+/** Returns the documents that exist. ids may hold repeats and null. */
+export function readDocumentsById(transaction, { orgId, collectionName, ids }) {
+  const documentRefs = uniq(compact(ids)).map((id) => getDocumentRef(orgId, collectionName, id));
+  return readExistingDocuments(transaction, documentRefs);
+}
+
+/** Like readDocumentsById, but throws not-found for the first id that has no document. */
+export async function requireDocumentsById(transaction, { orgId, collectionName, ids }) {
+  const documents = await readDocumentsById(transaction, { orgId, collectionName, ids });
+  const existingIds = new Set(documents.map(({ id }) => id));
+  const missingId = ids.find((id) => !existingIds.has(id));
+  if (missingId) throw createNotFoundError(collectionName, missingId);
+  return documents;
 }

@@ -14,6 +14,8 @@ export const ASSET_TYPES = {
   door: { label: 'Door', ratedUnits: [] },
 };
 
+export const ASSET_TYPE_LABELS = Object.values(ASSET_TYPES).map(({ label }) => label);
+
 /** Returns the rating of asset in kW, kVA or kWh, converting Ah; null when it has no rating. */
 export function getRatedCapacity({ ratedValue, ratedUnit, nominalVoltageV }) {
   if (!ratedValue) return null;

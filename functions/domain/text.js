@@ -14,3 +14,8 @@ export function parseNumberText(text) {
   if (normalizedText === '') return null;
   return DECIMAL_PATTERN.test(normalizedText) ? Number(normalizedText) : NaN;
 }
+
+/** Formats value with all of its decimals and a true minus sign. */
+export function formatExactNumber(value) {
+  return String(value).replace('-', '−');
+}

@@ -16,7 +16,7 @@ const MAX_COMMIT_DELAY_MS = 15 * SECOND_MS;
 /** Bounds a run's memory, and the work that is lost when it times out. */
 const MAX_BATCH_SIZE = 25_000;
 
-function toMicroseconds({ seconds, nanoseconds }) {
+function convertToMicroseconds({ seconds, nanoseconds }) {
   return seconds * 1e6 + nanoseconds / 1e3;
 }
 
@@ -28,7 +28,7 @@ function convertToSiteDay(snapshot) {
     date,
     shard: getShard(siteId),
     series: packSeries(convertIntervalsToSeries(intervals)),
-    version: toMicroseconds(snapshot.updateTime),
+    version: convertToMicroseconds(snapshot.updateTime),
   };
 }
 

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { getGatewayRef } from '../common/database.js';
 import { ASSET_FIELDS } from '../domain/schemas/asset.js';
-import { createRecord, updateRecord } from './records.js';
+import { writeRecord } from './records.js';
 
 /** The fields that ingestTelemetry needs, which it reads from the site's gateway document. */
 const GATEWAY_ASSET_FIELDS = [
@@ -17,10 +17,13 @@ const GATEWAY_ASSET_FIELDS = [
 
 /** Creates an asset, or updates existing, with its copy in the gateway document. Returns its id. */
 export function writeAsset(transaction, { orgId, existing, values, nowMs }) {
-  const collectionName = 'assets';
-  if (existing) updateRecord(transaction, { collectionName, record: existing, values });
-  const assetId =
-    existing?.id ?? createRecord(transaction, { orgId, collectionName, values, nowMs });
+  const assetId = writeRecord(transaction, {
+    orgId,
+    collectionName: 'assets',
+    existing,
+    values,
+    nowMs,
+  });
   transaction.update(getGatewayRef(values.siteId), {
     [`assets.${assetId}`]: { id: assetId, ...pick(values, GATEWAY_ASSET_FIELDS) },
   });

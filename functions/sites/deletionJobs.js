@@ -4,12 +4,12 @@
  * repeated, so a retry or finishDeletions completes a job that was interrupted.
  */
 import { FieldValue } from 'firebase-admin/firestore';
+import { deleteMatchingDocuments, updateMatchingDocuments } from '../common/bulkWrites.js';
 import { database, getCollectionRef } from '../common/database.js';
 import {
   encodeDocument,
   readDocument,
   readDocuments,
-  readPages,
   requireDocument,
 } from '../common/documents.js';
 import { updateRecord } from './records.js';
@@ -49,28 +49,25 @@ async function cleanUpGroup(job) {
   } while (siteCount === PAGE_SIZE);
 }
 
-async function writeEachMatch(query, addWrite, pageSize = PAGE_SIZE) {
-  for await (const snapshots of readPages(query.select(), pageSize)) {
-    const batch = database.batch();
-    for (const { ref } of snapshots) addWrite(batch, ref);
-    await batch.commit();
-  }
-}
-
 async function cleanUpSite({ orgId, targetId: siteId, targetName: siteName }) {
   const querySiteDocuments = (collectionName) =>
     getCollectionRef(orgId, collectionName).where('siteId', '==', siteId);
-  const markDocument = (batch, ref) => batch.update(ref, { siteName, isSiteDeleted: true });
-  const deleteDocument = (batch, ref) => batch.delete(ref);
+  const pinningUsersQuery = getCollectionRef(orgId, 'users').where(
+    'pinnedSiteIds',
+    'array-contains',
+    siteId,
+  );
+  const deletedSiteFields = { siteName, isSiteDeleted: true };
 
   await Promise.all([
-    writeEachMatch(querySiteDocuments('alarms'), markDocument),
-    writeEachMatch(querySiteDocuments('commands'), markDocument),
-    writeEachMatch(querySiteDocuments('siteNotes'), deleteDocument),
-    writeEachMatch(querySiteDocuments('trends'), deleteDocument, TREND_PAGE_SIZE),
-    writeEachMatch(
-      getCollectionRef(orgId, 'users').where('pinnedSiteIds', 'array-contains', siteId),
-      (batch, ref) => batch.update(ref, { pinnedSiteIds: FieldValue.arrayRemove(siteId) }),
+    updateMatchingDocuments(querySiteDocuments('alarms'), deletedSiteFields, PAGE_SIZE),
+    updateMatchingDocuments(querySiteDocuments('commands'), deletedSiteFields, PAGE_SIZE),
+    deleteMatchingDocuments(querySiteDocuments('siteNotes'), PAGE_SIZE),
+    deleteMatchingDocuments(querySiteDocuments('trends'), TREND_PAGE_SIZE),
+    updateMatchingDocuments(
+      pinningUsersQuery,
+      { pinnedSiteIds: FieldValue.arrayRemove(siteId) },
+      PAGE_SIZE,
     ),
   ]);
 }

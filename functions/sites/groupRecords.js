@@ -1,8 +1,8 @@
 import { HttpsError } from 'firebase-functions/https';
 import { writeAuditEntry } from '../common/audit.js';
 import { getDocumentRef } from '../common/database.js';
-import { readDocument } from '../common/documents.js';
-import { createRecord, readDocumentsById, updateRecord } from './records.js';
+import { readDocument, readDocumentsById } from '../common/documents.js';
+import { writeRecord } from './records.js';
 import { GROUP_NAME_KEY, writeUniqueKey } from './uniqueKeys.js';
 
 /**
@@ -31,10 +31,13 @@ export async function readGroupNames(transaction, { orgId, sites }) {
 /** Creates a group, or updates existing, with its key and audit entry. Returns its id. */
 export function writeGroup(transaction, { member, existing, values, nowMs }) {
   const { orgId } = member;
-  const collectionName = 'groups';
-  if (existing) updateRecord(transaction, { collectionName, record: existing, values });
-  const groupId =
-    existing?.id ?? createRecord(transaction, { orgId, collectionName, values, nowMs });
+  const groupId = writeRecord(transaction, {
+    orgId,
+    collectionName: 'groups',
+    existing,
+    values,
+    nowMs,
+  });
   const claim = { orgId, ownerId: groupId, oldValues: existing, newValues: values };
   writeUniqueKey(transaction, GROUP_NAME_KEY, claim);
   writeAuditEntry(transaction, {

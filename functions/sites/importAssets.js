@@ -1,9 +1,9 @@
 import { getGatewayRef } from '../common/database.js';
+import { readDocumentsById, readExistingDocuments } from '../common/documents.js';
 import { planAssetImport } from '../domain/imports/planAssetImport.js';
 import { summarizePlans } from '../domain/imports/plans.js';
 import { getAssetAuditValues, writeAsset } from './assetRecords.js';
 import { defineImportCallable, listRowTexts, writeImportAuditEntries } from './imports.js';
-import { readDocumentsById, readExistingDocuments } from './records.js';
 import { readOwnerIds, SITE_CODE_KEY } from './uniqueKeys.js';
 
 /** Reads only the sites that rows name, so that a call's cost does not depend on the fleet. */

@@ -1,11 +1,11 @@
 import { readActiveCommands } from '../commands/activeCommands.js';
 import { getGatewayRef } from '../common/database.js';
+import { readDocumentsById, readExistingDocuments } from '../common/documents.js';
 import { refuseRow, summarizePlans } from '../domain/imports/plans.js';
 import { listNewGroupNames, planSiteImport } from '../domain/imports/planSiteImport.js';
 import { getComparisonKey } from '../domain/text.js';
 import { readGroupNames, writeGroup } from './groupRecords.js';
 import { defineImportCallable, listRowTexts, writeImportAuditEntries } from './imports.js';
-import { readDocumentsById, readExistingDocuments } from './records.js';
 import { getSiteAuditValues, writeSite } from './siteRecords.js';
 import { GATEWAY_ID_KEY, GROUP_NAME_KEY, readOwnerIds, SITE_CODE_KEY } from './uniqueKeys.js';
 

@@ -1,11 +1,10 @@
 import { writeAuditEntry } from '../common/audit.js';
 import { defineMemberCallable } from '../common/callables.js';
 import { database, getDocumentRef, getGatewayRef } from '../common/database.js';
-import { encodeDocument } from '../common/documents.js';
+import { encodeDocument, requireDocumentsById } from '../common/documents.js';
 import { generateGatewayKey } from '../common/gatewayKeys.js';
 import { issueGatewayKeysSchema } from '../domain/schemas/site.js';
 import { describeRecords } from './auditTargets.js';
-import { requireDocumentsById } from './records.js';
 
 function writeGatewayKey(transaction, { site, nowMs }) {
   const { gatewayKey, keyHash } = generateGatewayKey(site.id);

@@ -2,10 +2,11 @@ import { groupBy } from 'es-toolkit';
 import { writeAuditEntry } from '../common/audit.js';
 import { defineMemberCallable } from '../common/callables.js';
 import { database } from '../common/database.js';
+import { requireDocumentsById } from '../common/documents.js';
 import { moveSitesSchema } from '../domain/schemas/site.js';
 import { describeRecords } from './auditTargets.js';
 import { readGroupNames, readTargetGroup } from './groupRecords.js';
-import { requireDocumentsById, updateRecord } from './records.js';
+import { updateRecord } from './records.js';
 
 export const moveSites = defineMemberCallable(
   { roles: ['admin'], schema: moveSitesSchema },

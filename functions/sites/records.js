@@ -1,30 +1,7 @@
-/** What groups, sites and assets share: reads by id, and versioned writes. */
-import { compact, uniq } from 'es-toolkit';
+/** A record is a group, site or asset: a document whose version rises with each edit. */
 import { getCollectionRef, getDocumentRef } from '../common/database.js';
-import { decodeSnapshot, encodeDocument, requireDocument } from '../common/documents.js';
-import { createNotFoundError, createPreconditionError } from '../common/errors.js';
-
-/** Reads documentRefs in one request and returns the documents that exist. */
-export async function readExistingDocuments(transaction, documentRefs) {
-  if (documentRefs.length === 0) return [];
-  const snapshots = await transaction.getAll(...documentRefs);
-  return compact(snapshots.map(decodeSnapshot));
-}
-
-/** Returns the documents that exist. ids may hold repeats and null. */
-export function readDocumentsById(transaction, { orgId, collectionName, ids }) {
-  const documentRefs = uniq(compact(ids)).map((id) => getDocumentRef(orgId, collectionName, id));
-  return readExistingDocuments(transaction, documentRefs);
-}
-
-/** Like readDocumentsById, but throws not-found for the first id that has no document. */
-export async function requireDocumentsById(transaction, { orgId, collectionName, ids }) {
-  const documents = await readDocumentsById(transaction, { orgId, collectionName, ids });
-  const existingIds = new Set(documents.map(({ id }) => id));
-  const missingId = ids.find((id) => !existingIds.has(id));
-  if (missingId) throw createNotFoundError(collectionName, missingId);
-  return documents;
-}
+import { encodeDocument, requireDocument } from '../common/documents.js';
+import { createPreconditionError } from '../common/errors.js';
 
 /** Returns the record that a save edits, or null when id is null and the save creates one. */
 export async function readEditedRecord(
@@ -56,4 +33,11 @@ export function updateRecord(transaction, { collectionName, record, values }) {
     ...values,
     version: record.version + 1,
   });
+}
+
+/** Creates a record, or updates existing. Returns its id. */
+export function writeRecord(transaction, { orgId, collectionName, existing, values, nowMs }) {
+  if (!existing) return createRecord(transaction, { orgId, collectionName, values, nowMs });
+  updateRecord(transaction, { collectionName, record: existing, values });
+  return existing.id;
 }

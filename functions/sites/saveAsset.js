@@ -31,8 +31,8 @@ function checkSiteRules({ gateway, existing, values }) {
     );
   }
   const assets = Object.values(gateway.assets);
-  const serialHolder = findAssetBySerial(assets, values.serial);
-  if (serialHolder && serialHolder.id !== existing?.id) {
+  const serialOwner = findAssetBySerial(assets, values.serial);
+  if (serialOwner && serialOwner.id !== existing?.id) {
     throw createDuplicateError('serial', values.serial);
   }
   if (!existing && assets.length >= MAX_ASSETS_PER_SITE) {

@@ -5,9 +5,9 @@
 import { createHash } from 'node:crypto';
 import { uniq } from 'es-toolkit';
 import { getDocumentRef } from '../common/database.js';
+import { readDocumentsById } from '../common/documents.js';
 import { createDuplicateError } from '../common/errors.js';
 import { getComparisonKey } from '../domain/text.js';
-import { readDocumentsById } from './records.js';
 
 export const GROUP_NAME_KEY = { collectionName: 'groupNameKeys', field: 'name' };
 export const SITE_CODE_KEY = { collectionName: 'siteCodeKeys', field: 'code' };
@@ -30,8 +30,11 @@ export async function readOwnerIds(transaction, key, { orgId, values }) {
 /** Throws already-exists when a document other than ownerId holds the key's field of values. */
 export async function requireUniqueValue(transaction, key, { orgId, ownerId, values }) {
   const value = values[key.field];
-  const [holderId = ownerId] = await readOwnerIds(transaction, key, { orgId, values: [value] });
-  if (holderId !== ownerId) throw createDuplicateError(key.field, value);
+  const [storedOwnerId = ownerId] = await readOwnerIds(transaction, key, {
+    orgId,
+    values: [value],
+  });
+  if (storedOwnerId !== ownerId) throw createDuplicateError(key.field, value);
 }
 
 /** Moves ownerId's claim. oldValues is null for a creation and newValues for a deletion. */

@@ -3,9 +3,10 @@ import { ACTIONS } from '@mastwatch/functions/domain/commands/actions';
 import { ROLE_LABELS } from '@mastwatch/functions/domain/permissions';
 import { POINTS } from '@mastwatch/functions/domain/points';
 import { UNGROUPED_NAME } from '@mastwatch/functions/domain/schemas/group';
+import { formatExactNumber } from '@mastwatch/functions/domain/text';
 import { mapValues } from 'es-toolkit';
 import { describeWarning } from '../commands/warningMessages';
-import { formatQuantity } from '../formatNumbers';
+import { formatLinearConversion, formatQuantity } from '../formatNumbers';
 import { formatDate } from '../formatTimes';
 import { joinDetails } from '../text';
 import { describeGroups } from './access';
@@ -27,10 +28,6 @@ const REFUSAL_LABELS = {
   warnings_not_accepted: 'A warning had not been accepted',
 };
 
-function formatExactNumber(value) {
-  return String(value).replace('-', '−');
-}
-
 function createQuantityFormatter(unit) {
   return (value) => formatQuantity({ value: formatExactNumber(value), unit });
 }
@@ -50,8 +47,7 @@ function formatPointMapEntry({ sourcePoint, point, scale = 1, offset = 0, valueM
   );
   return [
     `${NEUTRAL_POINT_LABELS[point] ?? label} from ${sourcePoint}`,
-    scale !== 1 && `× ${formatExactNumber(scale)}`,
-    offset !== 0 && `${offset < 0 ? '−' : '+'} ${Math.abs(offset)}`,
+    formatLinearConversion({ scale, offset }),
     valueMap && `(${stateTexts.join(', ')})`,
   ]
     .filter(Boolean)

@@ -1,23 +1,23 @@
 /** The form for one pointMap entry. Its deviceValues holds a comma-separated text for each state. */
 import { getPointDefinition } from '@mastwatch/functions/domain/points';
-import { addRuleIssue } from '@mastwatch/functions/domain/schemas/issues';
+import { addRuleIssue } from '@mastwatch/functions/domain/schemas/fields';
 import {
   findEntryIssue,
   getIdentityValueMap,
   normalizeEntry,
   pointMapEntrySchema,
 } from '@mastwatch/functions/domain/schemas/pointMap';
-import { getComparisonKey, parseNumberText } from '@mastwatch/functions/domain/text';
+import {
+  formatExactNumber,
+  getComparisonKey,
+  parseNumberText,
+} from '@mastwatch/functions/domain/text';
 import { round, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
-import { formatQuantity } from '../formatNumbers';
+import { formatLinearConversion, formatQuantity } from '../formatNumbers';
 import { listRejectedPoints } from './gatewayStatus';
 
 const EXAMPLE_DEVICE_VALUE = 100;
-
-function formatExactNumber(value) {
-  return String(value).replace('-', '−');
-}
 
 /** Returns the deviceValues of a valueMap; none for a point that is not enumerated. */
 export function formatDeviceValues(definition, valueMap) {
@@ -98,9 +98,7 @@ export function describeConversion({ point, scale, offset, valueMap }, assetType
       .flatMap((text, state) => (text ? `${definition.stateLabels[state]} ${text}` : []))
       .join(' · ');
   }
-  const scaleText = scale === 1 ? '' : `× ${formatExactNumber(scale)}`;
-  const offsetText = offset === 0 ? '' : `${offset < 0 ? '−' : '+'} ${Math.abs(offset)}`;
-  return `${scaleText} ${offsetText}`.trim() || 'No conversion';
+  return formatLinearConversion({ scale, offset }) || 'No conversion';
 }
 
 /** Returns a sentence that shows scale and offset at work, or null while either is not a number. */

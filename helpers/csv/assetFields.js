@@ -1,4 +1,4 @@
-import { ASSET_TYPES } from '@mastwatch/functions/domain/assetTypes';
+import { ASSET_TYPE_LABELS } from '@mastwatch/functions/domain/assetTypes';
 import {
   NO_COMMANDS_TEXT,
   parseCommands,
@@ -10,8 +10,6 @@ import {
   parseTankLitres,
   parseType,
 } from './assetCells';
-
-const TYPE_LABELS = Object.values(ASSET_TYPES).map(({ label }) => label);
 
 /** The fields of an asset import, in display order. convertRows.js describes their properties. */
 export const ASSET_IMPORT_FIELDS = [
@@ -37,7 +35,7 @@ export const ASSET_IMPORT_FIELDS = [
     defaultText: 'Needed for new assets',
     headerNames: ['asset type', 'equipment type', 'type', 'category', 'equipment'],
     parse: parseType,
-    hint: `Use one of: ${TYPE_LABELS.join(', ')}.`,
+    hint: `Use one of: ${ASSET_TYPE_LABELS.join(', ')}.`,
   },
   {
     key: 'name',

@@ -28,12 +28,12 @@ function planRow(row, code, { sitesByCode, sitesByGatewayId, groupsByName }) {
   });
   if (error) return refuseRow('invalid_value', error);
 
-  const gatewayIdHolder = sitesByGatewayId.get(getComparisonKey(data.gatewayId));
-  if (gatewayIdHolder && gatewayIdHolder.code !== data.code) {
+  const gatewayIdOwner = sitesByGatewayId.get(getComparisonKey(data.gatewayId));
+  if (gatewayIdOwner && gatewayIdOwner.code !== data.code) {
     return refuseRow('gateway_id_in_use', {
       field: 'gatewayId',
       message: `gatewayId ${quoteValue(data.gatewayId)} is already in use`,
-      userMessage: `Gateway ID ${data.gatewayId} already belongs to site ${gatewayIdHolder.code}.`,
+      userMessage: `Gateway ID ${data.gatewayId} already belongs to site ${gatewayIdOwner.code}.`,
     });
   }
 

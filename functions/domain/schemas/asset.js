@@ -1,17 +1,22 @@
 import { z } from 'zod';
-import { ASSET_TYPES, DEFAULT_NOMINAL_VOLTAGE_V, NOMINAL_VOLTAGES_V } from '../assetTypes.js';
+import {
+  ASSET_TYPE_LABELS,
+  ASSET_TYPES,
+  DEFAULT_NOMINAL_VOLTAGE_V,
+  NOMINAL_VOLTAGES_V,
+} from '../assetTypes.js';
 import { listActionNames } from '../commands/actions.js';
 import {
+  addRuleIssue,
   createDateSchema,
   createNumberSchema,
   createTextSchema,
   describeRule,
   documentIdSchema,
+  expectedVersionSchema,
   makeNullable,
 } from './fields.js';
-import { addRuleIssue } from './issues.js';
 import { findEntryIssue, normalizeEntry, pointMapEntrySchema } from './pointMap.js';
-import { expectedVersionSchema } from './version.js';
 
 /**
  * A site's gateway, readings and daily trend documents each hold all of its assets. 40 assets have
@@ -21,13 +26,12 @@ export const MAX_ASSETS_PER_SITE = 40;
 
 const MAX_LIST_LENGTH = 20;
 const TYPE_NAMES = Object.keys(ASSET_TYPES);
-const TYPE_LABELS = Object.values(ASSET_TYPES).map(({ label }) => label);
 
 const assetTypeSchema = z.custom(
   (type) => TYPE_NAMES.includes(type),
   describeRule(
     `must be one of ${TYPE_NAMES.join(', ')}`,
-    `Type must be one of: ${TYPE_LABELS.join(', ')}.`,
+    `Type must be one of: ${ASSET_TYPE_LABELS.join(', ')}.`,
   ),
 );
 

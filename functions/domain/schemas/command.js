@@ -4,7 +4,7 @@ import { WARNING_NAMES } from '../commands/warnings.js';
 import { createNumberSchema, createTextSchema, describeRule, documentIdSchema } from './fields.js';
 
 export const MAX_POLL_TIMEOUT_SECONDS = 50;
-export const MAX_LOCK_REASON_LENGTH = 200;
+const MAX_LOCK_REASON_LENGTH = 200;
 
 const parametersSchema = z.strictObject({
   setpointC: createNumberSchema({ label: 'Setpoint', ...SETPOINT_RANGE_C }).optional(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { normalizeText } from '../normalizeText.js';
+import { formatExactNumber } from '../text.js';
 import { isValidDate } from '../time.js';
 
 const DOCUMENT_ID_PATTERN = /^[A-Za-z0-9][\w-]{0,127}$/;
@@ -12,8 +13,14 @@ export function describeRule(requirement, userMessage) {
   return { error: userMessage, params: { requirement } };
 }
 
-function formatBound(bound) {
-  return String(bound).replace('-', '−');
+/** Reports a broken rule from superRefine, with both wordings of describeRule. */
+export function addRuleIssue(context, { field, requirement, userMessage }, parentPath = []) {
+  context.addIssue({
+    code: 'custom',
+    path: [...parentPath, field],
+    message: userMessage,
+    params: { requirement },
+  });
 }
 
 /** Trimmed text. Optional text defaults to the empty string. */
@@ -39,7 +46,7 @@ export function createTextSchema({ label, maxLength, isOptional = false }) {
 /** A finite number in [min, max]. */
 export function createNumberSchema({ label, min, max, isInteger = false }) {
   const hasExpectedType = isInteger ? Number.isInteger : Number.isFinite;
-  const rangeText = `between ${formatBound(min)} and ${formatBound(max)}`;
+  const rangeText = `between ${formatExactNumber(min)} and ${formatExactNumber(max)}`;
   return z.custom(
     (value) => hasExpectedType(value) && value >= min && value <= max,
     describeRule(
@@ -66,3 +73,6 @@ export const documentIdSchema = z.custom(
   (value) => typeof value === 'string' && DOCUMENT_ID_PATTERN.test(value),
   describeRule('must be a document id', 'Choose one from the list.'),
 );
+
+/** The version of the copy that an edit started from; null saves over any version. */
+export const expectedVersionSchema = makeNullable(z.int());

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { getComparisonKey } from '../text.js';
-import { createTextSchema, describeRule, documentIdSchema, makeNullable } from './fields.js';
-import { expectedVersionSchema } from './version.js';
+import {
+  createTextSchema,
+  describeRule,
+  documentIdSchema,
+  expectedVersionSchema,
+  makeNullable,
+} from './fields.js';
 
 /** What users read in place of a group's name for sites whose groupId is null. */
 export const UNGROUPED_NAME = 'Ungrouped';

@@ -11,7 +11,7 @@ export const DEFAULT_THRESHOLDS = {
   lowDcVoltageV: 47,
 };
 
-export const THRESHOLD_RANGE = { min: 1, max: 99 };
+const THRESHOLD_RANGE = { min: 1, max: 99 };
 
 export const organisationDetailsSchema = z.object({
   name: createTextSchema({ label: 'Organisation name', maxLength: 60 }),

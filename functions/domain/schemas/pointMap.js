@@ -4,7 +4,7 @@ import { getPointDefinition } from '../points.js';
 import { getComparisonKey } from '../text.js';
 import { createNumberSchema, createTextSchema, describeRule, makeNullable } from './fields.js';
 
-export const MAX_VALUE_MAP_SIZE = 32;
+const MAX_VALUE_MAP_SIZE = 32;
 
 const MAX_FACTOR = 1_000_000;
 

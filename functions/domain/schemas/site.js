@@ -5,9 +5,9 @@ import {
   createTextSchema,
   describeRule,
   documentIdSchema,
+  expectedVersionSchema,
   makeNullable,
 } from './fields.js';
-import { expectedVersionSchema } from './version.js';
 
 export const MAX_SITES_PER_CALL = 500;
 
