@@ -9,6 +9,7 @@ import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { ErrorText } from '../display/ErrorText';
 import { Column, Row } from '../layout/Stack';
+import { Hint } from './Hint';
 
 const MIN_ROW_WIDTH = 340;
 
@@ -42,11 +43,7 @@ export function FieldFrame({
         {trailing}
       </Touchable>
       {isInFieldRow ? null : <ErrorText message={errorMessage} />}
-      {hint && !errorMessage ? (
-        <AppText variant="caption" color="textMuted" style={styles.hint}>
-          {hint}
-        </AppText>
-      ) : null}
+      {hint && !errorMessage ? <Hint>{hint}</Hint> : null}
     </Column>
   );
 }
@@ -79,5 +76,4 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   content: { flex: 1, paddingVertical: 7 },
-  hint: { paddingHorizontal: SPACE.xs },
 });

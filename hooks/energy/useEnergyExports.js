@@ -1,4 +1,4 @@
-import { formatPeriodCsv, formatSiteCsv } from '../../helpers/energy/reportCsv';
+import { formatPeriodCsv, formatSiteCsv } from '../../helpers/csv/energyExports';
 import { isSiteInScope } from '../../helpers/energy/scopes';
 import { useFleetStore } from '../../stores/fleetStore';
 import { useOrganisation } from '../useSession';

@@ -2,6 +2,8 @@ import { createOrganisationSchema } from '@mastwatch/functions/domain/schemas/or
 import { useState } from 'react';
 import { TextButton } from '../../components/controls/TextButton';
 import { Notice } from '../../components/display/Notice';
+import { DisplayNameField } from '../../components/fields/AccountFields';
+import { OrganisationFields } from '../../components/fields/OrganisationFields';
 import { ListRow } from '../../components/layout/ListRow';
 import { ListSection } from '../../components/layout/ListSection';
 import { SectionTitle } from '../../components/layout/SectionTitle';
@@ -10,10 +12,8 @@ import { getPhoneTimeZone } from '../../helpers/accounts/timeZones';
 import { useCallable } from '../../hooks/useAction';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useOrganisation, useSession } from '../../hooks/useSession';
-import { DisplayNameField } from './AccountFields';
 import { AuthScreen } from './AuthScreen';
 import { AuthSubmitButton } from './AuthSubmitButton';
-import { OrganisationFields } from './OrganisationFields';
 
 function RemovalNotice() {
   return (

@@ -1,10 +1,10 @@
 import { acceptInvitationSchema } from '@mastwatch/functions/domain/schemas/user';
 import { useController } from 'react-hook-form';
+import { DisplayNameField } from '../../components/fields/AccountFields';
 import { TextField } from '../../components/fields/TextField';
 import { extractInvitationCode } from '../../helpers/accounts/invitations';
 import { useCallable } from '../../hooks/useAction';
 import { useAppForm } from '../../hooks/useAppForm';
-import { DisplayNameField } from './AccountFields';
 import { AuthScreen } from './AuthScreen';
 import { AuthSubmitButton } from './AuthSubmitButton';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Button } from '../../components/controls/Button';
+import { EmailField } from '../../components/fields/AccountFields';
 import { resetPasswordSchema } from '../../helpers/accounts/formSchemas';
 import { useAccount } from '../../hooks/accounts/useAccount';
 import { useAppForm } from '../../hooks/useAppForm';
-import { EmailField } from './AccountFields';
 import { AuthScreen } from './AuthScreen';
 import { AuthSubmitButton } from './AuthSubmitButton';
 import { FooterLink } from './FooterLink';

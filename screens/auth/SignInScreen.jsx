@@ -1,8 +1,8 @@
 import { TextButton } from '../../components/controls/TextButton';
+import { EmailField, PasswordField } from '../../components/fields/AccountFields';
 import { signInSchema } from '../../helpers/accounts/formSchemas';
 import { useAccount } from '../../hooks/accounts/useAccount';
 import { usePasswordForm } from '../../hooks/accounts/usePasswordForm';
-import { EmailField, PasswordField } from './AccountFields';
 import { AuthScreen } from './AuthScreen';
 import { AuthSubmitButton } from './AuthSubmitButton';
 import { FooterLink } from './FooterLink';

@@ -1,7 +1,7 @@
+import { EmailField, PasswordField } from '../../components/fields/AccountFields';
 import { signUpSchema } from '../../helpers/accounts/formSchemas';
 import { useAccount } from '../../hooks/accounts/useAccount';
 import { useAppForm } from '../../hooks/useAppForm';
-import { EmailField, PasswordField } from './AccountFields';
 import { AuthScreen } from './AuthScreen';
 import { AuthSubmitButton } from './AuthSubmitButton';
 

@@ -5,8 +5,8 @@ import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/display/AppText';
 import { Screen } from '../../components/layout/Screen';
 import { Row } from '../../components/layout/Stack';
+import { MissingRecordScreen } from '../../components/states/MissingRecordScreen';
 import { QueryState } from '../../components/states/QueryState';
-import { DeletedState } from '../../components/states/StateViews';
 import { formatCommandName } from '../../helpers/commands/labels';
 import { formatDayAndTime } from '../../helpers/formatTimes';
 import { joinDetails } from '../../helpers/text';
@@ -105,11 +105,13 @@ export function CommandTrackingScreen({ route }) {
   const query = useLiveDocument('commands', route.params.commandId);
   if (query.data) return <CommandProgress key={query.data.id} query={query} />;
   return (
-    <Screen kind="close" title="Remote command">
-      <QueryState query={query} skeletonHeights={[190, 230]}>
-        {() => <DeletedState noun="command" />}
-      </QueryState>
-    </Screen>
+    <MissingRecordScreen
+      kind="close"
+      title="Remote command"
+      noun="command"
+      query={query}
+      skeletonHeights={[190, 230]}
+    />
   );
 }
 

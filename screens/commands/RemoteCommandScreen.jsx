@@ -4,8 +4,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { clamp } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 import { Screen } from '../../components/layout/Screen';
-import { QueryState } from '../../components/states/QueryState';
-import { DeletedState } from '../../components/states/StateViews';
+import { MissingRecordScreen } from '../../components/states/MissingRecordScreen';
 import { formatCommandName } from '../../helpers/commands/labels';
 import { joinDetails } from '../../helpers/text';
 import { useSendCommand } from '../../hooks/commands/useSendCommand';
@@ -104,11 +103,7 @@ export function RemoteCommandScreen({ route }) {
 
   if (!site || !asset || !query.hasData) {
     return (
-      <Screen {...HEADER}>
-        <QueryState query={query} skeletonHeights={[190, 96, 88]}>
-          {() => <DeletedState noun="asset" />}
-        </QueryState>
-      </Screen>
+      <MissingRecordScreen {...HEADER} noun="asset" query={query} skeletonHeights={[190, 96, 88]} />
     );
   }
   return (

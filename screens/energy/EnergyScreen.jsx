@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/StateViews';
 import { ALL_SITES_SCOPE } from '../../helpers/energy/scopes';
 import { useEnergySelection } from '../../hooks/energy/useEnergySelection';
-import { useEnergyViewState } from '../../hooks/energy/useEnergyViewState';
+import { useEnergyView } from '../../hooks/energy/useEnergyView';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useIsFleetLive, useSites } from '../../hooks/useFleet';
 import { useIsAdmin } from '../../hooks/useSession';
@@ -62,7 +62,7 @@ function PlanningLinks({ navigation }) {
 
 export function EnergyScreen({ navigation }) {
   const isOffline = useIsOffline();
-  const { scope, period, setScope, setPeriod } = useEnergyViewState();
+  const { scope, period, setScope, setPeriod } = useEnergyView();
   const selection = useEnergySelection(scope, period);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const isScopeDeleted = selection.scopeName === null;

@@ -2,7 +2,7 @@ import { TextButton } from '../../components/controls/TextButton';
 import { Column } from '../../components/layout/Stack';
 import { useEnergyExports } from '../../hooks/energy/useEnergyExports';
 import { useEnergySelection } from '../../hooks/energy/useEnergySelection';
-import { useEnergyViewState } from '../../hooks/energy/useEnergyViewState';
+import { useEnergyView } from '../../hooks/energy/useEnergyView';
 import { useIsOffline } from '../../hooks/useConnection';
 import { EnergyReport } from './EnergyReport';
 import { PeriodControls } from './PeriodControls';
@@ -10,7 +10,7 @@ import { PeriodControls } from './PeriodControls';
 /** The content of Site detail's Energy tab. */
 export function SiteEnergyView({ siteId }) {
   const isOffline = useIsOffline();
-  const { period, setPeriod } = useEnergyViewState();
+  const { period, setPeriod } = useEnergyView();
   const selection = useEnergySelection({ type: 'site', id: siteId }, period);
   const { byPeriod } = useEnergyExports(selection);
 

@@ -10,7 +10,7 @@ import { formatDeletedSiteName } from '../../helpers/energy/scopes';
 import { formatQuantity } from '../../helpers/formatNumbers';
 import { joinDetails } from '../../helpers/text';
 import { useEnergyRankings } from '../../hooks/energy/useEnergyReport';
-import { useEnergyViewState } from '../../hooks/energy/useEnergyViewState';
+import { useEnergyView } from '../../hooks/energy/useEnergyView';
 import { useSite } from '../../hooks/useFleet';
 
 const SKELETON_HEIGHTS = [200];
@@ -57,7 +57,7 @@ function RankedSiteRow({ totals, field }) {
 
 export function SiteRankings({ selection }) {
   const query = useEnergyRankings(selection);
-  const { rankedField, setRankedField } = useEnergyViewState();
+  const { rankedField, setRankedField } = useEnergyView();
   const { title, emptyText } = RANKINGS[rankedField];
 
   return (

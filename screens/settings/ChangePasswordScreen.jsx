@@ -1,8 +1,8 @@
+import { PasswordField } from '../../components/fields/AccountFields';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { changePasswordSchema } from '../../helpers/accounts/formSchemas';
 import { useAccount } from '../../hooks/accounts/useAccount';
 import { usePasswordForm } from '../../hooks/accounts/usePasswordForm';
-import { PasswordField } from '../auth/AccountFields';
 
 export function ChangePasswordScreen({ navigation }) {
   const form = usePasswordForm({

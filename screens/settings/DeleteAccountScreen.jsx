@@ -1,4 +1,5 @@
 import { Notice } from '../../components/display/Notice';
+import { PasswordField } from '../../components/fields/AccountFields';
 import { TextField } from '../../components/fields/TextField';
 import { SubmitButton } from '../../components/layout/FormScreen';
 import { Screen } from '../../components/layout/Screen';
@@ -12,7 +13,6 @@ import { useAccount } from '../../hooks/accounts/useAccount';
 import { useDeletionScope } from '../../hooks/accounts/useDeletionScope';
 import { usePasswordForm } from '../../hooks/accounts/usePasswordForm';
 import { useOrganisation } from '../../hooks/useSession';
-import { PasswordField } from '../auth/AccountFields';
 
 const SUBMIT_LABELS = { account: 'Delete my account', organisation: 'Delete everything' };
 

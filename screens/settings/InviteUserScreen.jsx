@@ -1,10 +1,10 @@
 import { createInvitationSchema } from '@mastwatch/functions/domain/schemas/user';
 import { useState } from 'react';
+import { EmailField } from '../../components/fields/AccountFields';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { buildAccessData } from '../../helpers/accounts/access';
 import { useAccessForm } from '../../hooks/accounts/useAccessForm';
 import { useGroups } from '../../hooks/useFleet';
-import { EmailField } from '../auth/AccountFields';
 import { AccessFields } from './AccessFields';
 import { InvitationCodeView } from './InvitationCodeView';
 

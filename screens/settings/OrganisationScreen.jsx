@@ -1,7 +1,7 @@
 import { organisationDetailsSchema } from '@mastwatch/functions/domain/schemas/organisation';
+import { OrganisationFields } from '../../components/fields/OrganisationFields';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { useOrganisationForm } from '../../hooks/accounts/useOrganisationForm';
-import { OrganisationFields } from '../auth/OrganisationFields';
 
 export function OrganisationScreen() {
   const form = useOrganisationForm({

@@ -1,4 +1,5 @@
 import { ROLE_LABELS } from '@mastwatch/functions/domain/permissions';
+import { DisplayNameField } from '../../components/fields/AccountFields';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { DetailRow } from '../../components/layout/ListRow';
 import { ListSection } from '../../components/layout/ListSection';
@@ -9,7 +10,6 @@ import { useAccount } from '../../hooks/accounts/useAccount';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useGroups } from '../../hooks/useFleet';
 import { useMember, useOrganisation } from '../../hooks/useSession';
-import { DisplayNameField } from '../auth/AccountFields';
 import { LinkRow } from './LinkRow';
 
 export function ProfileScreen({ navigation }) {

@@ -1,12 +1,12 @@
 import { RoundButton } from '../../components/controls/RoundButton';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { Screen } from '../../components/layout/Screen';
+import { MissingRecordScreen } from '../../components/states/MissingRecordScreen';
 import { joinDetails } from '../../helpers/text';
 import { useSiteQuery } from '../../hooks/sites/useSiteQuery';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useGroupName } from '../../hooks/useFleet';
 import { useIsAdmin } from '../../hooks/useSession';
-import { MissingRecordScreen } from '../admin/MissingRecordScreen';
 import { SiteEnergyView } from '../energy/SiteEnergyView';
 import { ActivityTab } from './ActivityTab';
 import { LiveTab } from './LiveTab';

@@ -1,10 +1,10 @@
 import { MAX_SITES_PER_CALL } from '@mastwatch/functions/domain/schemas/site';
 import { Screen } from '../../components/layout/Screen';
+import { LeaveGuard } from '../../components/sheets/LeaveGuard';
 import { useBatchRun } from '../../hooks/transfer/useBatchRun';
 import { useSitesById } from '../../hooks/useFleet';
 import { IssuedKeysView } from './IssuedKeysView';
 import { KeyOverview } from './KeyOverview';
-import { LeaveGuard } from './LeaveGuard';
 import { ProgressCard } from './ProgressCard';
 
 function pairKeysWithSites(sites, { keys }) {

@@ -1,7 +1,7 @@
 import { Button } from '../../components/controls/Button';
 import { ErrorText } from '../../components/display/ErrorText';
+import { LeaveGuard } from '../../components/sheets/LeaveGuard';
 import { useIsOffline } from '../../hooks/useConnection';
-import { LeaveGuard } from './LeaveGuard';
 import { ProgressCard } from './ProgressCard';
 import { StepScreen } from './StepScreen';
 

@@ -1,8 +1,8 @@
+import { MissingRecordScreen } from '../../../components/states/MissingRecordScreen';
 import { createAssetDraft } from '../../../helpers/admin/assetForm';
 import { useDeletion } from '../../../hooks/admin/useDeletion';
 import { useFleetQuery, useSite } from '../../../hooks/useFleet';
 import { useSiteAssets, useSiteReadings } from '../../../hooks/useSiteData';
-import { MissingRecordScreen } from '../MissingRecordScreen';
 import { AssetForm } from './AssetForm';
 
 export function AssetEditScreen({ route }) {

@@ -2,9 +2,9 @@ import { ACTIONS, listActionNames } from '@mastwatch/functions/domain/commands/a
 import { useController, useWatch } from 'react-hook-form';
 import { SwitchRow } from '../../../components/controls/ChoiceRows';
 import { ErrorText } from '../../../components/display/ErrorText';
+import { Hint } from '../../../components/fields/Hint';
 import { ListSection } from '../../../components/layout/ListSection';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
-import { Hint } from '../Hint';
 
 /** A switch for each command of the chosen type. Renders nothing for a type without commands. */
 export function CommandsSection({ form }) {

@@ -2,12 +2,12 @@ import { getPointDefinition, POINTS } from '@mastwatch/functions/domain/points';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Hint } from '../../../components/fields/Hint';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ListSection } from '../../../components/layout/ListSection';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
 import { describeConversion, listUnmappedPoints } from '../../../helpers/admin/pointMapping';
 import { useSiteReadings } from '../../../hooks/useSiteData';
-import { Hint } from '../Hint';
 
 /** PointMappingScreen returns its result in this route's pointMap parameter. */
 function useReturnedPointMap({ setValue }) {

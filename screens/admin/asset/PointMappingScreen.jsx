@@ -2,6 +2,7 @@ import { ASSET_TYPES } from '@mastwatch/functions/domain/assetTypes';
 import { getPointDefinition, POINTS } from '@mastwatch/functions/domain/points';
 import { useWatch } from 'react-hook-form';
 import { FieldRow } from '../../../components/fields/FieldFrame';
+import { Hint } from '../../../components/fields/Hint';
 import { NumberField } from '../../../components/fields/NumberField';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
@@ -15,7 +16,6 @@ import {
 } from '../../../helpers/admin/pointMapping';
 import { useAppForm } from '../../../hooks/useAppForm';
 import { DeleteButton } from '../DeleteButton';
-import { Hint } from '../Hint';
 
 function listPointOptions(assetType, otherEntries) {
   return Object.entries(POINTS[assetType])

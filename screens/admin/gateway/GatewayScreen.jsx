@@ -1,6 +1,8 @@
 import { Button } from '../../../components/controls/Button';
 import { ErrorText } from '../../../components/display/ErrorText';
 import { Screen } from '../../../components/layout/Screen';
+import { LeaveGuard } from '../../../components/sheets/LeaveGuard';
+import { MissingRecordScreen } from '../../../components/states/MissingRecordScreen';
 import { QueryState } from '../../../components/states/QueryState';
 import { getGatewayStatus } from '../../../helpers/admin/gatewayStatus';
 import { useGatewayKey } from '../../../hooks/admin/useGatewayKey';
@@ -9,8 +11,6 @@ import { useIsOffline } from '../../../hooks/useConnection';
 import { useFleetQuery, useSite } from '../../../hooks/useFleet';
 import { useServices } from '../../../hooks/useServices';
 import { useSitePlant } from '../../../hooks/useSiteData';
-import { LeaveGuard } from '../../transfer/LeaveGuard';
-import { MissingRecordScreen } from '../MissingRecordScreen';
 import { ConnectionSection } from './ConnectionSection';
 import { GatewayFaults } from './GatewayFaults';
 import { NewKeyCard } from './NewKeyCard';

@@ -1,6 +1,7 @@
 import { findAssetBySerial } from '@mastwatch/functions/domain/siteAssets';
 import { REJECTION_REASONS } from '@mastwatch/functions/domain/telemetry/rejectionReasons';
 import { useNavigation } from '@react-navigation/native';
+import { Hint } from '../../../components/fields/Hint';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ListSection } from '../../../components/layout/ListSection';
 import { SectionTitle } from '../../../components/layout/SectionTitle';
@@ -8,7 +9,6 @@ import { describeRejectedPoint } from '../../../helpers/admin/gatewayStatus';
 import { formatAge } from '../../../helpers/formatTimes';
 import { useDataClock } from '../../../hooks/useClock';
 import { useIsOffline } from '../../../hooks/useConnection';
-import { Hint } from '../Hint';
 
 /** Opens the point's asset, or a new asset with the point's serial. */
 function RejectedPointRow({ siteId, rejectedPoint, assets }) {

@@ -1,6 +1,6 @@
+import { MissingRecordScreen } from '../../../components/states/MissingRecordScreen';
 import { useDeletion } from '../../../hooks/admin/useDeletion';
 import { useFleetQuery, useSite } from '../../../hooks/useFleet';
-import { MissingRecordScreen } from '../MissingRecordScreen';
 import { SiteForm } from './SiteForm';
 
 export function SiteEditScreen({ route }) {

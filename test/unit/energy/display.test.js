@@ -1,11 +1,11 @@
 import { getNextRange } from '@mastwatch/functions/domain/energy/dateRanges';
 import { convertIntervalsToSeries, getTotals } from '@mastwatch/functions/domain/energy/series';
 import { listDates } from '@mastwatch/functions/domain/time';
+import { formatPeriodCsv, formatSiteCsv } from '../../../helpers/csv/energyExports';
 import { listBars } from '../../../helpers/energy/bars';
 import { layOutBars, listAxisLabels } from '../../../helpers/energy/chartLayout';
 import { describeChange, formatEnergy } from '../../../helpers/energy/figures';
 import { formatDateRange, getPeriodRange } from '../../../helpers/energy/periods';
-import { formatPeriodCsv, formatSiteCsv } from '../../../helpers/energy/reportCsv';
 
 const today = '2027-01-08';
 const ONE_KWH = getTotals(

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/display/AppText';
 import { SPACE } from '../../theme/tokens';
+import { AppText } from '../display/AppText';
 
-/** A quiet explanation below a card or a row of fields. */
+/** A muted explanation below a field or a card. */
 export function Hint({ children }) {
   return (
     <AppText variant="caption" color="textMuted" style={styles.hint}>

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { SelectField } from '../../components/fields/SelectField';
-import { TextField } from '../../components/fields/TextField';
 import { listTimeZoneOptions } from '../../helpers/accounts/timeZones';
+import { SelectField } from './SelectField';
+import { TextField } from './TextField';
 
 /** The fields "name" and "timeZone" of form. */
 export function OrganisationFields({ form, timeZoneHint }) {

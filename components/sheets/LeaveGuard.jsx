@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
+import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before the user leaves the screen, for as long as it is rendered. */
 export function LeaveGuard(sheetProps) {

@@ -1,8 +1,8 @@
 import { UNGROUPED_NAME } from '@mastwatch/functions/domain/schemas/group';
 import { round } from 'es-toolkit';
-import { formatCsv, formatCsvTime } from '../csv/formatCsv';
-import { SOURCE_LABELS } from './figures';
-import { formatDeletedSiteName } from './scopes';
+import { SOURCE_LABELS } from '../energy/figures';
+import { formatDeletedSiteName } from '../energy/scopes';
+import { formatCsv, formatCsvTime } from './formatCsv';
 
 const DECIMAL_COUNT = 3;
 

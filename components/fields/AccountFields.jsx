@@ -1,5 +1,5 @@
-import { TextField } from '../../components/fields/TextField';
 import { MIN_PASSWORD_LENGTH } from '../../helpers/accounts/formSchemas';
+import { TextField } from './TextField';
 
 export function EmailField(fieldProps) {
   return (
