@@ -1,15 +1,44 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import pMap from 'p-map';
-import { database, getCollectionRef, getOrganisationRef } from '../common/database.js';
-import { readDocument, readDocuments } from '../common/documents.js';
+import {
+  database,
+  getCollectionRef,
+  getGatewayRef,
+  getOrganisationRef,
+} from '../common/database.js';
+import { decodeSnapshot, readDocument, readDocuments } from '../common/documents.js';
+import { listAlarmChanges } from '../domain/alarms/alarmState.js';
 import { applyThresholds } from '../domain/telemetry/monitoringState.js';
+import { decodeReadings } from '../telemetry/readingsDocument.js';
+import { getSiteContext } from '../telemetry/siteState.js';
 import { updateSiteStates } from './updateSiteStates.js';
 
 const ORGANISATION_CONCURRENCY = 4;
 
-async function applyOrganisationThresholds({ id: orgId, thresholdsChangedAt }) {
-  await updateSiteStates(getCollectionRef(orgId, 'readings').select(), applyThresholds);
+/** Whether the thresholds change one of the site's alarms, or its copy of offlineAfterMin. */
+function isSiteAffected({ readings, gateway, organisation }) {
+  if (gateway === null) return false;
+  if (readings.offlineAfterMin !== organisation.offlineAfterMin) return true;
+  const state = decodeReadings(readings);
+  const { alarms } = applyThresholds(state, getSiteContext({ gateway, organisation }, Date.now()));
+  return listAlarmChanges(state.alarms, alarms).length > 0;
+}
+
+/** A change affects few sites, so they are found without locks, and only they get a transaction. */
+async function filterAffectedSites(readingsSnapshots, organisation) {
+  const gatewayRefs = readingsSnapshots.map(({ id }) => getGatewayRef(id));
+  const gateways = (await database.getAll(...gatewayRefs)).map(decodeSnapshot);
+  return readingsSnapshots.filter((snapshot, index) =>
+    isSiteAffected({ readings: decodeSnapshot(snapshot), gateway: gateways[index], organisation }),
+  );
+}
+
+async function applyOrganisationThresholds(changedOrganisation) {
+  const { id: orgId, thresholdsChangedAt } = changedOrganisation;
+  await updateSiteStates(getCollectionRef(orgId, 'readings'), applyThresholds, (snapshots) =>
+    filterAffectedSites(snapshots, changedOrganisation),
+  );
 
   // A change made during this run keeps its mark for the next run.
   await database.runTransaction(async (transaction) => {

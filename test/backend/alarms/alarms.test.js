@@ -280,6 +280,25 @@ describe('a changed threshold', () => {
     });
   });
 
+  test('clears an alarm when the stored reading is past the new clear level', async () => {
+    await site.gateway.reportValues({ 'DG-1': { fuel_pct: 18 } });
+    await siteAdmin.call('updateOrganisation', { lowFuelPct: 10 });
+
+    await runScheduledFunction('applyThresholdChanges');
+
+    expect(await readAlarms(siteAdmin, site)).toMatchObject([{ type: 'low_fuel', isOpen: false }]);
+  });
+
+  test('gives the offline sweep the new offlineAfterMin of a site whose alarms stay', async () => {
+    await siteAdmin.call('updateOrganisation', { offlineAfterMin: 5 });
+
+    await runScheduledFunction('applyThresholdChanges');
+
+    expect(await readSiteDocument(siteAdmin, site, 'readings')).toMatchObject({
+      offlineAfterMin: 5,
+    });
+  });
+
   test('marks a site offline when offlineAfterMin falls below its silence', async () => {
     await backdateLastSeen(siteAdmin, site, 6);
     await siteAdmin.call('updateOrganisation', { offlineAfterMin: 5 });
