@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@mastwatch/functions/domain/time';
+import { getLocalDate, MINUTE_MS, SECOND_MS } from '@mastwatch/functions/domain/time';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
 import { useClockStore } from '../stores/clockStore';
 import { useOfflineDataTime } from './useConnection';
@@ -23,4 +23,10 @@ export function useClock(refreshMs = DEFAULT_REFRESH_MS) {
 export function useDataClock(refreshMs) {
   const { nowMs, timeZone } = useClock(refreshMs);
   return { nowMs: useOfflineDataTime() ?? nowMs, timeZone };
+}
+
+/** Returns today's YYYY-MM-DD date in the organisation's time zone. */
+export function useToday() {
+  const { nowMs, timeZone } = useClock(MINUTE_MS);
+  return getLocalDate(nowMs, timeZone);
 }

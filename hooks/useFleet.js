@@ -1,4 +1,5 @@
 import { UNGROUPED_NAME } from '@mastwatch/functions/domain/schemas/group';
+import { findGroupName } from '../helpers/groups';
 import { useFleetStore } from '../stores/fleetStore';
 import { useSession } from './useSession';
 
@@ -34,9 +35,7 @@ export function useGroups() {
 }
 
 export function useGroupName(groupId) {
-  return useFleetStore(
-    (state) => state.groups.find((group) => group.id === groupId)?.name ?? UNGROUPED_NAME,
-  );
+  return useFleetStore((state) => findGroupName(state.groups, groupId) ?? UNGROUPED_NAME);
 }
 
 /** Returns the organisation's open alarms, newest first. */

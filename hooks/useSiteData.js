@@ -6,6 +6,9 @@ import { assetsResource, readingsResource } from '../stores/siteResources';
 import { useDataClock } from './useClock';
 import { useOrganisation } from './useSession';
 
+/** The delayMs of a list row, so that a row scrolled past opens no listener. */
+export const ROW_LISTENER_DELAY_MS = 250;
+
 function useSiteResource(resource, siteId, delayMs = 0) {
   const isFocused = useIsFocused();
   useEffect(() => {
@@ -30,7 +33,7 @@ function useSiteResource(resource, siteId, delayMs = 0) {
 
 /**
  * Listens to a site's readings document while the screen is focused. data is null for a site that
- * has never reported. A list row passes delayMs, so that a row scrolled past opens no listener.
+ * has never reported. The listener opens after delayMs.
  */
 export function useSiteReadings(siteId, { delayMs } = {}) {
   return useSiteResource(readingsResource, siteId, delayMs);

@@ -1,4 +1,4 @@
-import { listGroupOptions } from '../../helpers/sites/siteFilters';
+import { listGroupFilterOptions } from '../../helpers/groups';
 import { useGroups } from '../../hooks/useFleet';
 import { PickerSheet } from '../sheets/PickerSheet';
 import { FilterChip } from './FilterChip';
@@ -8,7 +8,7 @@ export function GroupFilterChip({ value, onChange }) {
   return (
     <FilterChip
       title="Group"
-      options={listGroupOptions(useGroups())}
+      options={listGroupFilterOptions(useGroups())}
       value={value}
       onChange={onChange}
       Sheet={PickerSheet}

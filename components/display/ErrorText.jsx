@@ -1,14 +1,12 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SPACE } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** An inline error, announced to screen readers. Renders nothing without a message. */
 export function ErrorText({ message }) {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

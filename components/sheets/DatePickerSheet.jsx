@@ -1,7 +1,6 @@
-import { getLocalDate } from '@mastwatch/functions/domain/time';
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { useClock } from '../../hooks/useClock';
+import { useToday } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../controls/Button';
 import { TextButton } from '../controls/TextButton';
@@ -10,8 +9,8 @@ import { Sheet } from './Sheet';
 /** Chooses a YYYY-MM-DD date in the system's calendar: a dialog on Android, otherwise in a sheet. */
 export function DatePickerSheet({ title, date, minDate, maxDate, isClearable, onSelect, onClose }) {
   const { Calendar, CalendarDialog } = useServices();
-  const { nowMs, timeZone } = useClock();
-  const [draftDate, setDraftDate] = useState(date ?? getLocalDate(nowMs, timeZone));
+  const today = useToday();
+  const [draftDate, setDraftDate] = useState(date ?? today);
   const calendarProps = { date: draftDate, minDate, maxDate };
 
   function selectAndClose(selectedDate) {

@@ -1,6 +1,6 @@
 import { ALARM_TYPES, SEVERITIES } from '@mastwatch/functions/domain/alarms/alarmTypes';
 import { SEVERITY_SYMBOLS } from '../../theme/symbols';
-import { ALL_GROUPS, listGroupOptions } from '../sites/siteFilters';
+import { ALL_GROUPS, listGroupFilterOptions } from '../groups';
 
 export const NO_ALARM_FILTERS = { severity: null, type: null, groupId: ALL_GROUPS };
 
@@ -26,7 +26,7 @@ export function filterAlarms(alarms, { severity, type, groupId }, sitesById) {
 
 /** Lists the label of each filter that is set. */
 export function listAlarmFilterLabels({ severity, type, groupId }, groups) {
-  const groupOption = listGroupOptions(groups).find(({ value }) => value === groupId);
+  const groupOption = listGroupFilterOptions(groups).find(({ value }) => value === groupId);
   return [
     severity && SEVERITY_SYMBOLS[severity].label,
     type && ALARM_TYPES[type].label,

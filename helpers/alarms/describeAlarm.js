@@ -2,6 +2,7 @@ import { ALARM_TYPES } from '@mastwatch/functions/domain/alarms/alarmTypes';
 import { POINTS } from '@mastwatch/functions/domain/points';
 import { formatNumber, formatQuantity } from '../formatNumbers';
 import { formatDuration, formatRecentTime } from '../formatTimes';
+import { getRecordSiteName } from '../siteNames';
 import { joinDetails } from '../text';
 
 /** The types that do not clear at a level. */
@@ -32,14 +33,9 @@ export function formatAlarmValue(alarm, currentLevel) {
   return formatQuantity({ value: formatNumber(alarm.value), unit: 'L' });
 }
 
-/** site is the live site, whose name may have changed since the alarm, or null. */
-export function getAlarmSiteName(alarm, site) {
-  return alarm.isSiteDeleted ? `${alarm.siteName} (deleted)` : (site?.name ?? alarm.siteName);
-}
-
 /** Formats "Low fuel at Menengai Ridge". */
 export function formatAlarmHeadline(alarm, site) {
-  const siteName = getAlarmSiteName(alarm, site);
+  const siteName = getRecordSiteName(alarm, site);
   if (alarm.type === 'offline') return `${siteName} went offline`;
   return `${ALARM_TYPES[alarm.type].label} at ${siteName}`;
 }

@@ -1,8 +1,9 @@
 import { SEVERITIES } from '@mastwatch/functions/domain/alarms/alarmTypes';
 import { countBy } from 'es-toolkit';
 import { formatCount, formatNumber } from '../formatNumbers';
+import { getRecordSiteName } from '../siteNames';
 import { joinDetails } from '../text';
-import { formatAlarmHeadline, getAlarmSiteName, getAlarmSource } from './describeAlarm';
+import { formatAlarmHeadline, getAlarmSource } from './describeAlarm';
 
 /** Returns the {severity, title, message} of the one banner for one or more new alarms. */
 export function describeNewAlarms(alarms, sitesById) {
@@ -20,7 +21,7 @@ export function describeNewAlarms(alarms, sitesById) {
   const severities = SEVERITIES.filter((severity) => severity in counts);
   const siteCount = new Set(alarms.map((alarm) => alarm.siteId)).size;
   const location =
-    siteCount > 1 ? formatCount(siteCount, 'site') : getAlarmSiteName(firstAlarm, firstSite);
+    siteCount > 1 ? formatCount(siteCount, 'site') : getRecordSiteName(firstAlarm, firstSite);
   return {
     severity: severities[0],
     title: `${formatCount(alarms.length, 'new alarm')} at ${location}`,

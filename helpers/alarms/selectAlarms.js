@@ -5,6 +5,10 @@ export function isAcknowledged(alarm) {
   return alarm.ackBy !== null;
 }
 
+export function countUnacknowledgedAlarms(alarms) {
+  return alarms.filter((alarm) => !isAcknowledged(alarm)).length;
+}
+
 /** Sorts by severity, then unacknowledged first, then newest first. */
 export function sortAlarmsByUrgency(alarms) {
   return [...alarms].sort(

@@ -1,5 +1,11 @@
 import { ASSET_TYPES } from '@mastwatch/functions/domain/assetTypes';
-import { isCommandActive, isCommandQueued } from '@mastwatch/functions/domain/commands/status';
+import {
+  ACKNOWLEDGEMENT_TIMEOUT_MS,
+  isCommandActive,
+  isCommandQueued,
+  RESULT_TIMEOUT_MS,
+} from '@mastwatch/functions/domain/commands/status';
+import { MINUTE_MS, SECOND_MS } from '@mastwatch/functions/domain/time';
 import { COMMAND_STATUS_SYMBOLS, formatResultState } from './labels';
 
 function describeDelivery(command) {
@@ -15,7 +21,7 @@ function describeResult({ action, assetType }, { status, resultState, error }) {
 
 const FAILURE_DETAILS = {
   gateway: 'Reported by the gateway',
-  no_result: 'No result within 5 minutes',
+  no_result: `No result within ${RESULT_TIMEOUT_MS / MINUTE_MS} minutes`,
   maintenance_lock: 'Cancelled by a maintenance lock',
 };
 
@@ -25,7 +31,7 @@ const STEP_DETAILS = {
   acknowledged: () => 'The gateway accepted it',
   succeeded: (command) => describeResult(command, command),
   failed: (command) => FAILURE_DETAILS[command.failureCause],
-  timed_out: () => 'Not acknowledged within 60 seconds',
+  timed_out: () => `Not acknowledged within ${ACKNOWLEDGEMENT_TIMEOUT_MS / SECOND_MS} seconds`,
 };
 
 /** A step on the way to a result gets a tick, except Sent before the gateway's fetch. */

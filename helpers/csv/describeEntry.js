@@ -1,5 +1,6 @@
 import { ASSET_TYPES } from '@mastwatch/functions/domain/assetTypes';
 import { formatDate } from '../formatTimes';
+import { findGroupName } from '../groups';
 import { joinDetails } from '../text';
 import { ASSET_COLUMNS, SITE_COLUMNS } from './fleetExports';
 
@@ -16,7 +17,7 @@ function listChanges(columns, oldRecord, newRecord) {
 }
 
 function describeSite({ outcome, existing, values, newGroupName }, groups) {
-  const getGroupName = ({ groupId }) => groups.find((group) => group.id === groupId)?.name;
+  const getGroupName = ({ groupId }) => findGroupName(groups, groupId);
   const site = { ...values, groupName: newGroupName ?? getGroupName(values) };
   const details =
     outcome === 'updated'

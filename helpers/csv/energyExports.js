@@ -1,7 +1,8 @@
 import { UNGROUPED_NAME } from '@mastwatch/functions/domain/schemas/group';
 import { round } from 'es-toolkit';
 import { SOURCE_LABELS } from '../energy/figures';
-import { formatDeletedSiteName } from '../energy/scopes';
+import { indexGroupNames } from '../groups';
+import { formatDeletedSiteName } from '../siteNames';
 import { formatCsv, formatCsvTime } from './formatCsv';
 
 const DECIMAL_COUNT = 3;
@@ -41,7 +42,7 @@ export function formatPeriodCsv(report, { scopeName, timeZone }) {
 /** Returns one row for each of sites, then one for each deleted site among siteTotals. */
 export function formatSiteCsv(siteTotals, { sites, groups }) {
   const totalsBySiteId = new Map(siteTotals.map((totals) => [totals.siteId, totals]));
-  const groupNamesById = new Map(groups.map((group) => [group.id, group.name]));
+  const groupNamesById = indexGroupNames(groups);
   const siteIds = new Set(sites.map((site) => site.id));
 
   const siteRecords = sites.map(({ id, name, code, groupId }) => ({
@@ -52,6 +53,6 @@ export function formatSiteCsv(siteTotals, { sites, groups }) {
   }));
   const deletedSiteRecords = siteTotals
     .filter(({ siteId }) => !siteIds.has(siteId))
-    .map((totals) => ({ name: formatDeletedSiteName(totals), totals }));
+    .map((totals) => ({ name: formatDeletedSiteName(totals.deletedSiteName), totals }));
   return formatCsv([...SITE_COLUMNS, ...FIGURE_COLUMNS], [...siteRecords, ...deletedSiteRecords]);
 }

@@ -2,6 +2,7 @@
 import { ASSET_TYPES } from '@mastwatch/functions/domain/assetTypes';
 import { ACTIONS } from '@mastwatch/functions/domain/commands/actions';
 import { pick, sortBy } from 'es-toolkit';
+import { indexGroupNames } from '../groups';
 import { NO_COMMANDS_TEXT } from './assetCells';
 import { formatCsv } from './formatCsv';
 
@@ -44,7 +45,7 @@ export const ASSET_COLUMNS = [
 ];
 
 export function formatSitesCsv({ sites, groups }) {
-  const groupNames = new Map(groups.map((group) => [group.id, group.name]));
+  const groupNames = indexGroupNames(groups);
   const records = sites.map((site) => ({ ...site, groupName: groupNames.get(site.groupId) }));
   return formatCsv(SITE_COLUMNS, sortBy(records, ['code']));
 }

@@ -8,6 +8,7 @@ import {
 import { MINUTE_MS } from '@mastwatch/functions/domain/time';
 import { upperFirst } from 'es-toolkit';
 import { COMMAND_STATUS_SYMBOLS, formatResultState } from '../commands/labels';
+import { formatDeletedSiteName } from '../siteNames';
 import { formatCsv, formatCsvTime } from './formatCsv';
 
 /** Formats "door_open" as "Door open". */
@@ -21,7 +22,8 @@ function createSiteColumns(sitesById) {
     { header: 'Site code', getValue: ({ siteId }) => sitesById.get(siteId)?.code },
     {
       header: 'Site',
-      getValue: ({ siteId, siteName }) => sitesById.get(siteId)?.name ?? `${siteName} (deleted)`,
+      getValue: ({ siteId, siteName }) =>
+        sitesById.get(siteId)?.name ?? formatDeletedSiteName(siteName),
     },
     { header: 'Asset', getValue: (record) => record.assetName },
   ];

@@ -1,5 +1,6 @@
 /** A scope is getEnergyReport's: {type: all, group or site, id}. */
 import { UNGROUPED_NAME } from '@mastwatch/functions/domain/schemas/group';
+import { findGroupName } from '../groups';
 
 export const ALL_SITES_SCOPE = { type: 'all' };
 
@@ -8,15 +9,10 @@ export function getScopeName(scope, { groups, sitesById }) {
   if (scope.type === 'all') return 'All sites';
   if (scope.type === 'site') return sitesById.get(scope.id)?.name ?? null;
   if (scope.id === null) return UNGROUPED_NAME;
-  return groups.find((group) => group.id === scope.id)?.name ?? null;
+  return findGroupName(groups, scope.id) ?? null;
 }
 
 export function isSiteInScope(site, scope) {
   if (scope.type === 'all') return true;
   return scope.id === (scope.type === 'site' ? site.id : site.groupId);
-}
-
-/** Returns the name of a report's site that is no longer in the fleet. */
-export function formatDeletedSiteName({ deletedSiteName }) {
-  return deletedSiteName ? `${deletedSiteName} (deleted)` : 'Deleted site';
 }

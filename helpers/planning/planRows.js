@@ -3,6 +3,7 @@ import { UNGROUPED_NAME } from '@mastwatch/functions/domain/schemas/group';
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
 import moment from 'moment';
 import { formatCount, formatNumber } from '../formatNumbers';
+import { indexGroupNames } from '../groups';
 
 export const URGENT_DAY_COUNT = 3;
 export const DUE_SOON_DAY_COUNT = 7;
@@ -13,7 +14,7 @@ const MAX_SHOWN_DAY_COUNT = 99;
 
 /** Adds id, site and groupName to rows, and leaves out the rows of deleted sites. */
 export function joinSites(rows, { sitesById, groups }) {
-  const groupNames = new Map(groups.map((group) => [group.id, group.name]));
+  const groupNames = indexGroupNames(groups);
   return rows
     .filter((row) => sitesById.has(row.siteId))
     .map((row) => {
@@ -36,6 +37,10 @@ export function isRefuellingDue(row, dayCount, organisation) {
   return (
     Math.floor(row.daysUntilRefuelling ?? Infinity) <= dayCount || isFuelLow(row, organisation)
   );
+}
+
+export function countUrgentGenerators(rows, organisation) {
+  return rows.filter((row) => isRefuellingDue(row, URGENT_DAY_COUNT, organisation)).length;
 }
 
 /** Soonest first. A low tank without an estimate follows those that run dry within the week. */

@@ -1,12 +1,10 @@
 import { ALARM_TYPES, SEVERITIES } from '@mastwatch/functions/domain/alarms/alarmTypes';
 import { POWER_SOURCE_SYMBOLS, SEVERITY_SYMBOLS, SITE_STATUS_SYMBOLS } from '../../theme/symbols';
-import { listGroupOptions as listSingleGroupOptions } from '../admin/groups';
+import { ALL_GROUPS, listGroupFilterOptions } from '../groups';
 import { createSearchMatcher } from '../text';
 import { countSiteAlarms } from './siteAlarms';
 import { isOnBattery } from './sitePower';
 
-/** No document id starts with "*", and null is the groupId of the ungrouped sites. */
-export const ALL_GROUPS = '*';
 export const ANY_ALARM = 'any';
 export const ON_BATTERY = 'battery';
 const UNDER_MAINTENANCE = 'maintenance';
@@ -45,10 +43,6 @@ export const ALARM_OPTIONS = [
   })),
 ];
 
-export function listGroupOptions(groups) {
-  return [{ value: ALL_GROUPS, label: 'All groups' }, ...listSingleGroupOptions(groups)];
-}
-
 function findOption(options, value) {
   return options.find((option) => option.value === value);
 }
@@ -67,7 +61,8 @@ export function filterSites(sites, { query, groupId, status, alarmType }) {
 
 /** Names each active filter in the user's words. */
 export function listFilterLabels({ query, groupId, status, alarmType }, groups) {
-  const groupLabel = findOption(listGroupOptions(groups), groupId)?.label ?? 'A deleted group';
+  const groupLabel =
+    findOption(listGroupFilterOptions(groups), groupId)?.label ?? 'A deleted group';
   return [
     query.trim() && `“${query.trim()}”`,
     groupId !== ALL_GROUPS && groupLabel,

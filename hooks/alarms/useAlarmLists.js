@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { filterAlarms } from '../../helpers/alarms/alarmFilters';
 import { sortAlarmsByUrgency } from '../../helpers/alarms/selectAlarms';
-import { ALL_GROUPS } from '../../helpers/sites/siteFilters';
+import { ALL_GROUPS } from '../../helpers/groups';
 import { useOpenAlarms, useSitesById } from '../useFleet';
 import { usePagedQuery } from '../useLiveData';
 

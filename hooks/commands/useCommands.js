@@ -4,6 +4,7 @@ import {
   getDeadline,
 } from '@mastwatch/functions/domain/commands/status';
 import { COMMIT_MARGIN_MS, fetchCommand } from '../../api/commands';
+import { getRecordSiteName } from '../../helpers/siteNames';
 import { useClockStore } from '../../stores/clockStore';
 import { useSite } from '../useFleet';
 import { useLiveQuery, usePagedQuery } from '../useLiveData';
@@ -68,7 +69,6 @@ export function useCurrentCommand(storedCommand) {
 }
 
 /** Returns the current name of command's site, or its last name if it was deleted. */
-export function useCommandSiteName({ siteId, siteName, isSiteDeleted }) {
-  const site = useSite(siteId);
-  return isSiteDeleted ? `${siteName} (deleted)` : (site?.name ?? siteName);
+export function useCommandSiteName(command) {
+  return getRecordSiteName(command, useSite(command.siteId));
 }

@@ -1,6 +1,6 @@
 import { isCommandActive } from '@mastwatch/functions/domain/commands/status';
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../useAnnouncement';
 import { useServices } from '../useServices';
 
 /** Announces each headline to a screen reader, and vibrates when command ends while it is shown. */
@@ -10,9 +10,7 @@ export function useOutcomeFeedback(command, headline) {
   const hasSucceeded = command.status === 'succeeded';
   const wasActiveRef = useRef(isActive);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(headline);
-  }, [headline]);
+  useAnnouncement(headline);
 
   useEffect(() => {
     const hasEnded = wasActiveRef.current && !isActive;

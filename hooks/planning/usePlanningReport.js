@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@mastwatch/functions/domain/time';
 import { useMemo, useState } from 'react';
 import { callFunction } from '../../api/callables';
+import { ALL_GROUPS } from '../../helpers/groups';
 import { joinSites } from '../../helpers/planning/planRows';
-import { ALL_GROUPS } from '../../helpers/sites/siteFilters';
 import { useFleetStore } from '../../stores/fleetStore';
 import { useFleetQuery, useGroups } from '../useFleet';
 import { useServerQuery } from '../useServerQuery';

@@ -9,11 +9,11 @@ import { Column, Row } from '../../components/layout/Stack';
 import {
   describeClearance,
   formatAlarmValue,
-  getAlarmSiteName,
   getAlarmSource,
 } from '../../helpers/alarms/describeAlarm';
 import { isAcknowledged } from '../../helpers/alarms/selectAlarms';
 import { formatShortDuration } from '../../helpers/formatTimes';
+import { getRecordSiteName } from '../../helpers/siteNames';
 import { joinDetails } from '../../helpers/text';
 import { useCurrentLevel } from '../../hooks/alarms/useCurrentLevel';
 import { useDataClock } from '../../hooks/useClock';
@@ -56,7 +56,7 @@ function AlarmSummary({ alarm, hasSiteName }) {
       </Row>
       <Row gap="sm" align="baseline">
         <AppText variant="caption" color="textMuted" style={styles.fill}>
-          {joinDetails(hasSiteName && getAlarmSiteName(alarm, site), getAlarmSource(alarm))}
+          {joinDetails(hasSiteName && getRecordSiteName(alarm, site), getAlarmSource(alarm))}
         </AppText>
         {alarm.isOpen ? (
           <AppText

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { RoundButton } from '../../components/controls/RoundButton';
 import { TextButton } from '../../components/controls/TextButton';
 import { Screen } from '../../components/layout/Screen';
-import { isAcknowledged } from '../../helpers/alarms/selectAlarms';
+import { countUnacknowledgedAlarms } from '../../helpers/alarms/selectAlarms';
 import { formatNumber } from '../../helpers/formatNumbers';
 import { useMatchingOpenAlarms } from '../../hooks/alarms/useAlarmLists';
 import { useAlarmSelection } from '../../hooks/alarms/useAlarmSelection';
@@ -17,7 +17,7 @@ import { SelectionFooter } from './SelectionFooter';
 
 function describeAcknowledgements(openAlarms) {
   if (openAlarms.length === 0) return null;
-  const count = openAlarms.filter((alarm) => !isAcknowledged(alarm)).length;
+  const count = countUnacknowledgedAlarms(openAlarms);
   return count > 0 ? `${formatNumber(count)} not acknowledged` : 'All acknowledged';
 }
 

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '../../components/controls/RoundButton';
@@ -7,6 +6,7 @@ import { Touchable } from '../../components/controls/Touchable';
 import { AppText } from '../../components/display/AppText';
 import { IconTile } from '../../components/display/IconTile';
 import { Column } from '../../components/layout/Stack';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
 import { SEVERITY_SYMBOLS } from '../../theme/symbols';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SPACE } from '../../theme/tokens';
@@ -28,9 +28,7 @@ export function AlertBanner({
     boxShadow: `0 8px 24px ${colors.shadow}`,
   };
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View style={[styles.positioner, { top, left, right }]}>

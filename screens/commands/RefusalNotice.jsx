@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Notice } from '../../components/display/Notice';
 import { describeRefusal } from '../../helpers/commands/refusals';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 /** Says why a command was not sent, and links to the command that is in its way. */
 export function RefusalNotice({ refusal, site }) {
@@ -11,9 +10,7 @@ export function RefusalNotice({ refusal, site }) {
   const { icon, title, message } = describeRefusal(reason);
   const lock = reason === 'maintenance_lock' ? site.maintenanceLock : null;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Notice

@@ -7,7 +7,7 @@ import { listBars } from '../../helpers/energy/bars';
 import { getPeakKwh, listAxisLabels } from '../../helpers/energy/chartLayout';
 import { describeTotals, formatEnergy, getEnergyUnit } from '../../helpers/energy/figures';
 import { formatNumber, formatQuantity } from '../../helpers/formatNumbers';
-import { useToday } from '../../hooks/energy/useToday';
+import { useToday } from '../../hooks/useClock';
 import { useOrganisation } from '../../hooks/useSession';
 import { ChartLegend } from './ChartLegend';
 import { EnergyPlot } from './EnergyPlot';

@@ -12,7 +12,7 @@ import { ALL_SITES_SCOPE } from '../../helpers/energy/scopes';
 import { formatDate, formatTime } from '../../helpers/formatTimes';
 import { useEnergyReport } from '../../hooks/energy/useEnergyReport';
 import { useEnergySelection } from '../../hooks/energy/useEnergySelection';
-import { useToday } from '../../hooks/energy/useToday';
+import { useToday } from '../../hooks/useClock';
 import { useColors } from '../../hooks/useColors';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useOrganisation } from '../../hooks/useSession';

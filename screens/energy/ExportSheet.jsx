@@ -4,7 +4,7 @@ import { Sheet } from '../../components/sheets/Sheet';
 import { formatPeriodTitle } from '../../helpers/energy/periods';
 import { joinDetails } from '../../helpers/text';
 import { useEnergyExports } from '../../hooks/energy/useEnergyExports';
-import { useToday } from '../../hooks/energy/useToday';
+import { useToday } from '../../hooks/useClock';
 import { SITE_ICON } from '../../theme/symbols';
 
 export function ExportSheet({ selection, onClose }) {

@@ -8,7 +8,7 @@ import { AppText } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
 import { Row } from '../../components/layout/Stack';
 import { createPeriod, formatPeriodTitle } from '../../helpers/energy/periods';
-import { useToday } from '../../hooks/energy/useToday';
+import { useToday } from '../../hooks/useClock';
 import { SPACE, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { PeriodSheet } from './PeriodSheet';
 

@@ -5,7 +5,7 @@ import { OptionSheet } from '../../components/sheets/OptionSheet';
 import { PickerSheet } from '../../components/sheets/PickerSheet';
 import { SitePickerSheet } from '../../components/sheets/SitePickerSheet';
 import { ALL_SITES_SCOPE } from '../../helpers/energy/scopes';
-import { ALL_GROUPS, listGroupOptions } from '../../helpers/sites/siteFilters';
+import { listGroupOptions } from '../../helpers/groups';
 import { useGroups } from '../../hooks/useFleet';
 import { SITE_ICON } from '../../theme/symbols';
 import { MAX_CONTENT_WIDTH } from '../../theme/tokens';
@@ -31,7 +31,7 @@ export function ScopeChip({ selection: { scope, scopeName }, onChange }) {
     else setOpenSheet(type);
   }
 
-  const groupOptions = listGroupOptions(groups).filter(({ value }) => value !== ALL_GROUPS);
+  const groupOptions = listGroupOptions(groups);
   const idSheetProps = {
     value: scope.type === openSheet ? scope.id : undefined,
     onSelect: (id) => onChange({ type: openSheet, id }),

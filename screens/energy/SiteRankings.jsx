@@ -6,8 +6,8 @@ import { ListSection } from '../../components/layout/ListSection';
 import { SectionTitle } from '../../components/layout/SectionTitle';
 import { QueryState } from '../../components/states/QueryState';
 import { formatEnergy, formatFuel, formatRunHours } from '../../helpers/energy/figures';
-import { formatDeletedSiteName } from '../../helpers/energy/scopes';
 import { formatQuantity } from '../../helpers/formatNumbers';
+import { formatDeletedSiteName } from '../../helpers/siteNames';
 import { joinDetails } from '../../helpers/text';
 import { useEnergyRankings } from '../../hooks/energy/useEnergyReport';
 import { useEnergyView } from '../../hooks/energy/useEnergyView';
@@ -47,7 +47,7 @@ function RankedSiteRow({ totals, field }) {
   const openSite = () => navigation.navigate('SiteDetail', { siteId: site.id, tab: 'energy' });
   return (
     <ListRow
-      title={site?.name ?? formatDeletedSiteName(totals)}
+      title={site?.name ?? formatDeletedSiteName(totals.deletedSiteName)}
       subtitle={joinDetails(site?.code, formatDetail(totals))}
       trailing={<Quantity {...formatValue(totals[field])} />}
       onPress={site ? openSite : undefined}

@@ -5,7 +5,7 @@ import { RoundButton } from '../../components/controls/RoundButton';
 import { Touchable } from '../../components/controls/Touchable';
 import { AppText } from '../../components/display/AppText';
 import { Row } from '../../components/layout/Stack';
-import { isAcknowledged } from '../../helpers/alarms/selectAlarms';
+import { countUnacknowledgedAlarms } from '../../helpers/alarms/selectAlarms';
 import { formatNumber } from '../../helpers/formatNumbers';
 import { formatTime } from '../../helpers/formatTimes';
 import { useOpenSiteList } from '../../hooks/sites/useOpenSiteList';
@@ -16,7 +16,7 @@ import { SPACE } from '../../theme/tokens';
 
 function AlarmsButton() {
   const navigation = useNavigation();
-  const count = useOpenAlarms().filter((alarm) => !isAcknowledged(alarm)).length;
+  const count = countUnacknowledgedAlarms(useOpenAlarms());
   return (
     <RoundButton
       kind="hero"

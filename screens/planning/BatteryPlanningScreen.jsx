@@ -1,11 +1,10 @@
-import { getLocalDate, HOUR_MS } from '@mastwatch/functions/domain/time';
 import { NoMatchState } from '../../components/states/StateViews';
 import { formatNumber } from '../../helpers/formatNumbers';
+import { ALL_GROUPS } from '../../helpers/groups';
 import { formatAssetAge, getHealthBand, sortBatteries } from '../../helpers/planning/planRows';
-import { ALL_GROUPS } from '../../helpers/sites/siteFilters';
 import { joinDetails } from '../../helpers/text';
 import { usePlanningReport } from '../../hooks/planning/usePlanningReport';
-import { useClock } from '../../hooks/useClock';
+import { useToday } from '../../hooks/useClock';
 import { useGroupName } from '../../hooks/useFleet';
 import { useOrganisation } from '../../hooks/useSession';
 import { ASSET_TYPE_SYMBOLS } from '../../theme/symbols';
@@ -22,14 +21,14 @@ const EMPTY_STATE = {
 };
 
 function BatteryRow({ row }) {
-  const { nowMs, timeZone } = useClock(HOUR_MS);
+  const today = useToday();
   const { label, color } = HEALTH_BAND_SYMBOLS[getHealthBand(row, useOrganisation())];
   return (
     <PlanRow
       row={row}
       percent={row.healthPct}
       color={color}
-      note={joinDetails(label, formatAssetAge(row.installDate, getLocalDate(nowMs, timeZone)))}
+      note={joinDetails(label, formatAssetAge(row.installDate, today))}
       quantity={{ value: formatNumber(row.backupHours, 1), unit: 'h' }}
       caption="Backup"
     />

@@ -4,6 +4,7 @@ import { RoundButton } from '../../components/controls/RoundButton';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { NoMatchState } from '../../components/states/StateViews';
 import { formatRefuellingCsv } from '../../helpers/csv/refuellingExport';
+import { ALL_GROUPS } from '../../helpers/groups';
 import {
   DUE_SOON_DAY_COUNT,
   isRefuellingDue,
@@ -11,7 +12,6 @@ import {
   summarizeFuelByGroup,
   URGENT_DAY_COUNT,
 } from '../../helpers/planning/planRows';
-import { ALL_GROUPS } from '../../helpers/sites/siteFilters';
 import { usePlanningReport } from '../../hooks/planning/usePlanningReport';
 import { useGroupName } from '../../hooks/useFleet';
 import { useOrganisation } from '../../hooks/useSession';

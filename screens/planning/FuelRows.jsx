@@ -3,6 +3,7 @@ import { Quantity } from '../../components/display/Metric';
 import { ListRow } from '../../components/layout/ListRow';
 import { formatCount, formatNumber } from '../../helpers/formatNumbers';
 import {
+  countUrgentGenerators,
   DUE_SOON_DAY_COUNT,
   formatDayCount,
   isFuelLow,
@@ -49,9 +50,7 @@ export function GeneratorRow({ row }) {
 
 export function FuelGroupRow({ summary, onPress }) {
   const organisation = useOrganisation();
-  const urgentCount = summary.rows.filter((row) =>
-    isRefuellingDue(row, URGENT_DAY_COUNT, organisation),
-  ).length;
+  const urgentCount = countUrgentGenerators(summary.rows, organisation);
   return (
     <ListRow
       hasChevron

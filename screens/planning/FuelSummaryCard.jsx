@@ -3,7 +3,7 @@ import { Metric, MetricRow } from '../../components/display/Metric';
 import { Card } from '../../components/layout/Card';
 import { formatNumber } from '../../helpers/formatNumbers';
 import {
-  isRefuellingDue,
+  countUrgentGenerators,
   sumLitresToFill,
   URGENT_DAY_COUNT,
 } from '../../helpers/planning/planRows';
@@ -11,9 +11,7 @@ import { useOrganisation } from '../../hooks/useSession';
 
 export function FuelSummaryCard({ rows }) {
   const organisation = useOrganisation();
-  const urgentCount = rows.filter((row) =>
-    isRefuellingDue(row, URGENT_DAY_COUNT, organisation),
-  ).length;
+  const urgentCount = countUrgentGenerators(rows, organisation);
   return (
     <Card gap="sm">
       <MetricRow>

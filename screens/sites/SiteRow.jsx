@@ -18,10 +18,9 @@ import { describeSitePower } from '../../helpers/sites/sitePower';
 import { joinDetails } from '../../helpers/text';
 import { useLastSeen } from '../../hooks/sites/useLastSeen';
 import { useGroupName } from '../../hooks/useFleet';
+import { ROW_LISTENER_DELAY_MS } from '../../hooks/useSiteData';
 import { SEVERITY_SYMBOLS, SITE_STATUS_SYMBOLS } from '../../theme/symbols';
 import { SPACE, TYPE } from '../../theme/tokens';
-
-const LISTENER_DELAY_MS = 250;
 
 function IconLabel({ icon, color, label }) {
   return (
@@ -41,7 +40,7 @@ function IconLabel({ icon, color, label }) {
 export const SiteRow = memo(function SiteRow({ site, energyText, isSelected, onToggle }) {
   const navigation = useNavigation();
   const groupName = useGroupName(site.groupId);
-  const { lastSeenAt, nowMs } = useLastSeen(site, { delayMs: LISTENER_DELAY_MS });
+  const { lastSeenAt, nowMs } = useLastSeen(site, { delayMs: ROW_LISTENER_DELAY_MS });
   const ageText = lastSeenAt === null ? '' : formatAge(lastSeenAt, nowMs, MINUTE_MS);
   const power = describeSitePower(site, nowMs);
   const alarmCount = countSiteAlarms(site);

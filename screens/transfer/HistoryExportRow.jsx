@@ -1,11 +1,11 @@
-import { addDays, getLocalDate, MINUTE_MS } from '@mastwatch/functions/domain/time';
+import { addDays } from '@mastwatch/functions/domain/time';
 import { useState } from 'react';
 import { Button } from '../../components/controls/Button';
 import { ErrorText } from '../../components/display/ErrorText';
 import { DateBox } from '../../components/fields/DateField';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useHistoryExport } from '../../hooks/transfer/useRecordExport';
-import { useClock } from '../../hooks/useClock';
+import { useToday } from '../../hooks/useClock';
 import { useIsOffline } from '../../hooks/useConnection';
 import { ShareRow } from './ShareRows';
 
@@ -13,8 +13,7 @@ const DEFAULT_DAY_COUNT = 30;
 
 function HistoryExportSheet({ collectionName, onClose }) {
   const isOffline = useIsOffline();
-  const { nowMs, timeZone } = useClock(MINUTE_MS);
-  const today = getLocalDate(nowMs, timeZone);
+  const today = useToday();
   const [startDate, setStartDate] = useState(addDays(today, 1 - DEFAULT_DAY_COUNT));
   const [endDate, setEndDate] = useState(today);
   const share = useHistoryExport(collectionName, onClose);

@@ -4,7 +4,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { VirtualList } from '../../../components/layout/VirtualList';
 import { QueryState } from '../../../components/states/QueryState';
 import { EmptyState } from '../../../components/states/StateViews';
-import { summarizeGroups } from '../../../helpers/admin/groups';
+import { summarizeGroups } from '../../../helpers/admin/groupSummaries';
 import { formatCount } from '../../../helpers/formatNumbers';
 import { joinDetails } from '../../../helpers/text';
 import { useOpenSiteList } from '../../../hooks/sites/useOpenSiteList';

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { SelectBox } from '../../../components/fields/SelectField';
 import { PickerSheet } from '../../../components/sheets/PickerSheet';
-import { listGroupOptions } from '../../../helpers/admin/groups';
+import { isLongList } from '../../../components/sheets/SheetList';
+import { listGroupOptions } from '../../../helpers/groups';
 import { useGroups } from '../../../hooks/useFleet';
 import { GroupNameSheet } from '../groups/GroupNameSheet';
 
 const NEW_GROUP_OPTION = { value: 'new', label: 'New group…' };
-const MAX_UNSEARCHABLE_COUNT = 12;
 
 /** Chooses a group for form's field name, or creates one. */
 export function GroupField({ form, name }) {
@@ -33,7 +33,7 @@ export function GroupField({ form, name }) {
           title="Group"
           options={[...options, NEW_GROUP_OPTION]}
           value={value}
-          searchPlaceholder={options.length > MAX_UNSEARCHABLE_COUNT ? 'Search groups' : undefined}
+          searchPlaceholder={isLongList(options) ? 'Search groups' : undefined}
           onSelect={handleSelect}
           onClose={closeSheet}
         />

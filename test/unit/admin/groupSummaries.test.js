@@ -1,4 +1,4 @@
-import { summarizeGroups } from '../../../helpers/admin/groups';
+import { summarizeGroups } from '../../../helpers/admin/groupSummaries';
 
 const GROUPS = [{ id: 'north', name: 'North' }];
 

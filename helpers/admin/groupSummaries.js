@@ -1,13 +1,5 @@
 import { UNGROUPED_NAME } from '@mastwatch/functions/domain/schemas/group';
 
-/** Lists groups as picker options, followed by Ungrouped with the value null. */
-export function listGroupOptions(groups) {
-  return [
-    ...groups.map(({ id, name }) => ({ value: id, label: name })),
-    { value: null, label: UNGROUPED_NAME },
-  ];
-}
-
 function createSummary(id, name) {
   return { id, name, siteCount: 0, statusCounts: { online: 0, alarm: 0, offline: 0 } };
 }
