@@ -7,9 +7,7 @@ import {
   signInWithEmailAndPassword,
   updatePassword,
 } from 'firebase/auth';
-import { doc, getFirestore, updateDoc } from 'firebase/firestore';
 import { callFunction } from './callables';
-import { getOrganisationPath } from './documents';
 import { signOutUser } from './session';
 import { applyTimeout } from './timeout';
 
@@ -54,9 +52,4 @@ export async function deleteAccount({ password, organisationName }) {
     { timeoutMs: DELETE_ACCOUNT_TIMEOUT_MS },
   );
   await signOutUser();
-}
-
-export function saveDisplayName(member, displayName) {
-  const userRef = doc(getFirestore(), getOrganisationPath(member.orgId, 'users', member.id));
-  return applyTimeout(updateDoc(userRef, { displayName }));
 }

@@ -11,7 +11,6 @@ import {
   collection,
   doc,
   getCountFromServer,
-  getDocFromServer,
   getDocsFromServer,
   getFirestore,
   limit,
@@ -98,11 +97,6 @@ export function watchQueryChanges(orgId, querySpec, listener) {
     listener.onData(collectedChanges);
   };
   return watchTarget(buildQuery(orgId, querySpec), collectChanges, { ...listener, onData });
-}
-
-/** Reads the document at path from the server; null when it does not exist. */
-export async function fetchDocument(path) {
-  return decodeSnapshot(await applyTimeout(getDocFromServer(doc(getFirestore(), path))));
 }
 
 /** Reads the matching documents from the server, a page at a time. */

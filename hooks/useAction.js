@@ -33,13 +33,7 @@ export function useAction(perform, { successMessage, onSuccess, onError } = {}) 
     }
   }
 
-  return {
-    run,
-    isRunning,
-    error,
-    errorMessage: error && getErrorMessage(error),
-    clearError: () => setError(null),
-  };
+  return { run, isRunning, error, errorMessage: error && getErrorMessage(error) };
 }
 
 /** Returns a function that calls the named callable with its data. options is {timeoutMs?}. */

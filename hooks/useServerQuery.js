@@ -9,7 +9,7 @@ import { useIsOffline } from './useConnection';
 /**
  * Runs a one-off request through TanStack Query while the screen is focused and the phone is
  * online; other options are passed on. With a cacheName, the last result under that name is also
- * kept in the offline cache. Returns {data, hasData, isFetching, error, retry}.
+ * kept in the offline cache. Returns {data, hasData, error, retry}.
  */
 export function useServerQuery({ queryKey, cacheName, enabled = true, ...options }) {
   const isFocused = useIsFocused();
@@ -18,7 +18,6 @@ export function useServerQuery({ queryKey, cacheName, enabled = true, ...options
   const {
     data: serverData,
     error,
-    isFetching,
     refetch,
   } = useQuery(
     { queryKey, staleTime: MINUTE_MS, ...options, enabled: enabled && isFocused && !isOffline },
@@ -34,5 +33,5 @@ export function useServerQuery({ queryKey, cacheName, enabled = true, ...options
     figures[cacheName]?.queryHash === queryHash ? figures[cacheName].data : undefined,
   );
   const data = serverData ?? cachedData;
-  return { data, hasData: data !== undefined, isFetching, error, retry: () => refetch() };
+  return { data, hasData: data !== undefined, error, retry: () => refetch() };
 }

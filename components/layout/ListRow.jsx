@@ -44,13 +44,13 @@ export function ListRow({
 }
 
 /** A row of a ListSection with a muted label and a bright value. */
-export function DetailRow({ label, value, valueColor }) {
+export function DetailRow({ label, value }) {
   return (
     <View accessible style={styles.row}>
       <AppText color="textMuted" style={styles.value}>
         {label}
       </AppText>
-      <AppText color={valueColor} align="right" selectable style={styles.texts}>
+      <AppText align="right" selectable style={styles.texts}>
         {value}
       </AppText>
     </View>

@@ -4,14 +4,14 @@ import { TextButton } from '../controls/TextButton';
 import { AppText } from '../display/AppText';
 import { Row } from './Stack';
 
-/** A heading between cards. action holds TextButton's props; isQuiet is the style of Settings. */
-export function SectionTitle({ title, action, isQuiet }) {
+/** A heading between cards. action holds TextButton's props; isMuted is the style of Settings. */
+export function SectionTitle({ title, action, isMuted }) {
   return (
     <Row style={styles.row}>
       <AppText
         role="heading"
-        variant={isQuiet ? 'captionStrong' : 'heading'}
-        color={isQuiet ? 'textMuted' : 'text'}
+        variant={isMuted ? 'captionStrong' : 'heading'}
+        color={isMuted ? 'textMuted' : 'text'}
         style={styles.title}
       >
         {title}

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useToast } from '../../hooks/useToast';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from '../../theme/tokens';
 import { AppText } from '../display/AppText';
@@ -12,9 +12,7 @@ export function Toast() {
   const { message, isVisible, hideToast } = useToast();
 
   // Snackbar's own live region is silent on iOS.
-  useEffect(() => {
-    if (isVisible) AccessibilityInfo.announceForAccessibility(message);
-  }, [isVisible, message]);
+  useAnnouncement(isVisible ? message : null);
 
   return (
     <Snackbar

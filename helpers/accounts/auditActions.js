@@ -5,7 +5,7 @@ function createSaveTitleGetter(noun) {
 }
 
 /** Keyed by the callable's name. getTitle replaces title where the wording depends on the entry. */
-export const AUDIT_ACTIONS = {
+const AUDIT_ACTIONS = {
   createOrganisation: { title: 'Organisation created', icon: 'domain' },
   updateOrganisation: { title: 'Settings changed', icon: 'tune-variant' },
   createInvitation: { title: 'Invitation created', icon: 'email-plus-outline' },

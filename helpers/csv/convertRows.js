@@ -6,7 +6,7 @@
  * - defaultText: what the user reads while it has no column.
  * - headerPattern and excludes: see guessColumns.js.
  * - isSiteCode, isIdentifier: the cell is a code, or other text that must be exact.
- * - notation: a key of NOTATIONS; its parser then gets column.getNotatedValue.
+ * - notation: a notation of notations.js; its parser then gets column.getNotatedValue.
  * - parse(text, column): returns row values, or null for text that is refused with hint. Without
  *   it the cell is text.
  */

@@ -7,7 +7,7 @@ import { DATE_ORDERS, listDateInterpretations } from './parseDate';
 import { DECIMAL_MARKS, listNumberInterpretations } from './parseQuantity';
 
 /** listInterpretations(text) returns one value, or null, for each of options. */
-export const NOTATIONS = {
+const NOTATIONS = {
   dateOrder: { options: DATE_ORDERS, listInterpretations: listDateInterpretations },
   decimalMark: {
     options: DECIMAL_MARKS,

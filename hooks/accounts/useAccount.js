@@ -2,10 +2,10 @@ import {
   changePassword,
   deleteAccount,
   requestPasswordReset,
-  saveDisplayName,
   signInUser,
   signUpUser,
 } from '../../api/account';
+import { updateMember } from '../../api/members';
 import { useAppLockStore } from '../../stores/appLockStore';
 import { useMember } from '../useSession';
 
@@ -22,6 +22,6 @@ export function useAccount() {
     requestPasswordReset,
     changePassword,
     deleteAccount,
-    saveProfile: ({ displayName }) => saveDisplayName(member, displayName),
+    saveProfile: ({ displayName }) => updateMember(member, { displayName }),
   };
 }

@@ -6,7 +6,7 @@ import { useServices } from '../useServices';
 /** Six decimals of a degree are about 10 cm, which is finer than any phone's fix. */
 const DECIMAL_COUNT = 6;
 
-/** locate() passes {lat, lng} to onFound, or sets failure to denied or unavailable. */
+/** requestLocation() passes {lat, lng} to onFound, or sets failure to denied or unavailable. */
 export function useCurrentLocation(onFound) {
   const { location } = useServices();
   const [failure, setFailure] = useState(null);
@@ -16,5 +16,5 @@ export function useCurrentLocation(onFound) {
     if (status !== 'found') setFailure(status);
     else onFound({ lat: round(lat, DECIMAL_COUNT), lng: round(lng, DECIMAL_COUNT) });
   });
-  return { locate: action.run, isLocating: action.isRunning, failure };
+  return { requestLocation: action.run, isLocating: action.isRunning, failure };
 }

@@ -1,7 +1,7 @@
 import { ACTIONS } from '@mastwatch/functions/domain/commands/actions';
 import { listWarnings } from '@mastwatch/functions/domain/commands/warnings';
 import { union } from 'es-toolkit';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { invalidateClock, useClockStore } from '../../stores/clockStore';
 import {
   removeCommandRequest,
@@ -10,6 +10,7 @@ import {
 } from '../../stores/commandRequestStore';
 import { showToast } from '../../stores/toastStore';
 import { useAction } from '../useAction';
+import { useIsMountedRef } from '../useIsMountedRef';
 import { useServices } from '../useServices';
 import { useCommandAvailability } from './useCommandAvailability';
 
@@ -26,14 +27,7 @@ export function useSendCommand({ site, asset, action, plant, isPlantLive }) {
   const request = useCommandRequestStore((requests) => requests[asset.id]);
   const isClockSynced = useClockStore((clock) => clock.isSynced);
   const [outcome, setOutcome] = useState(null);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   // The server can know of a warning before this phone's readings show it.
   const warnings = union(

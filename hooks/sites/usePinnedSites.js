@@ -1,7 +1,7 @@
 import { MAX_PINNED_SITE_COUNT } from '@mastwatch/functions/domain/schemas/user';
 import { xor } from 'es-toolkit';
 import { useShallow } from 'zustand/react/shallow';
-import { savePinnedSiteIds } from '../../api/pinnedSites';
+import { updateMember } from '../../api/members';
 import { getErrorMessage } from '../../helpers/errorMessages';
 import { useFleetStore } from '../../stores/fleetStore';
 import { showToast } from '../../stores/toastStore';
@@ -21,7 +21,8 @@ export function useSitePin(siteId) {
   const member = useMember();
   const pinnedSiteIds = usePinnedSites().map((site) => site.id);
   const isPinned = pinnedSiteIds.includes(siteId);
-  const action = useAction(() => savePinnedSiteIds(member, xor(pinnedSiteIds, [siteId])), {
+  const savePin = () => updateMember(member, { pinnedSiteIds: xor(pinnedSiteIds, [siteId]) });
+  const action = useAction(savePin, {
     successMessage: isPinned ? 'Unpinned from Home' : 'Pinned to Home',
     onError: (error) => showToast(getErrorMessage(error)),
   });

@@ -1,8 +1,9 @@
 import { SECOND_MS } from '@mastwatch/functions/domain/time';
 import { chunk } from 'es-toolkit';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { callFunction } from '../../api/callables';
 import { useAction } from '../useAction';
+import { useIsMountedRef } from '../useIsMountedRef';
 import { useServices } from '../useServices';
 
 /** Longer than a function's 60 s timeout, so that a retry never overtakes the first attempt. */
@@ -20,14 +21,7 @@ const INITIAL_PROGRESS = { results: [], remainingItems: [] };
 export function useBatchRun({ functionName, batchSize, getData, getResults }) {
   const { keepAwake } = useServices();
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   async function sendBatch(batch) {
     const response = await callFunction(functionName, getData(batch), {

@@ -1,6 +1,5 @@
 import { ALARM_TYPES, SEVERITY_LABELS } from '@mastwatch/functions/domain/alarms/alarmTypes';
 import { MINUTE_MS } from '@mastwatch/functions/domain/time';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/controls/Touchable';
 import { AppText } from '../../components/display/AppText';
@@ -20,7 +19,6 @@ import { useDataClock } from '../../hooks/useClock';
 import { useSite } from '../../hooks/useFleet';
 import { SPACE } from '../../theme/tokens';
 import { AlarmIcon } from './AlarmIcon';
-import { AlarmSheet } from './AlarmSheet';
 
 function StatusLine({ icon, text }) {
   return (
@@ -80,23 +78,13 @@ function AlarmSummary({ alarm, hasSiteName }) {
   );
 }
 
-/** A row of a ListSection or a VirtualList. Without onPress it opens the alarm's sheet itself. */
-export function AlarmRow({ alarm, hasSiteName = true, leading, onPress, ...touchableProps }) {
-  const [openedAlarm, setOpenedAlarm] = useState(null);
+/** A row of a ListSection or a VirtualList. */
+export function AlarmRow({ alarm, hasSiteName = true, leading, ...touchableProps }) {
   return (
-    <>
-      <Touchable
-        {...touchableProps}
-        onPress={onPress ?? (() => setOpenedAlarm(alarm))}
-        style={styles.row}
-      >
-        {leading ?? <AlarmIcon alarm={alarm} />}
-        <AlarmSummary alarm={alarm} hasSiteName={hasSiteName} />
-      </Touchable>
-      {openedAlarm ? (
-        <AlarmSheet initialAlarm={openedAlarm} onClose={() => setOpenedAlarm(null)} />
-      ) : null}
-    </>
+    <Touchable {...touchableProps} style={styles.row}>
+      {leading ?? <AlarmIcon alarm={alarm} />}
+      <AlarmSummary alarm={alarm} hasSiteName={hasSiteName} />
+    </Touchable>
   );
 }
 

@@ -61,7 +61,7 @@ export function CreateOrganisationScreen({ navigation }) {
           onPress={() => navigation.navigate('JoinOrganisation')}
         />
       </ListSection>
-      <SectionTitle isQuiet title="Or start a new one as its Administrator" />
+      <SectionTitle isMuted title="Or start a new one as its Administrator" />
       <DisplayNameField form={form} nextField="name" />
       <OrganisationFields form={form} />
       <AuthSubmitButton form={form} label="Create organisation" />

@@ -38,7 +38,7 @@ function BiometricButton() {
     <>
       <Button {...method} onPress={action.run} />
       <ErrorText message={action.errorMessage} />
-      <SectionTitle isQuiet title="Or use your password" />
+      <SectionTitle isMuted title="Or use your password" />
     </>
   );
 }

@@ -85,7 +85,7 @@ export function PhoneSection() {
   const lockAction = useAction(isEnabled ? disableLock : enableLock);
   return (
     <>
-      <SectionTitle isQuiet title="This phone" />
+      <SectionTitle isMuted title="This phone" />
       <ListSection>
         <OnDutyRow />
         {isAvailable ? (

@@ -39,7 +39,7 @@ export function ProfileScreen({ navigation }) {
           <DetailRow label="Groups" value={describeGroups(member.groupIds, groups)} />
         ) : null}
       </ListSection>
-      <SectionTitle isQuiet title="Account" />
+      <SectionTitle isMuted title="Account" />
       <ListSection>
         <LinkRow icon="lock-outline" title="Change password" routeName="ChangePassword" />
         <LinkRow

@@ -57,7 +57,7 @@ export function SettingsScreen({ navigation }) {
         onPress={() => navigation.navigate('Profile')}
       />
 
-      <SectionTitle isQuiet title="Organisation" />
+      <SectionTitle isMuted title="Organisation" />
       <ListSection>
         {isAdmin ? <UsersRow /> : null}
         <GroupsRow />
@@ -70,7 +70,7 @@ export function SettingsScreen({ navigation }) {
         {isAdmin ? <LinkRow icon="history" title="Audit log" routeName="AuditLog" /> : null}
       </ListSection>
 
-      <SectionTitle isQuiet title="Data" />
+      <SectionTitle isMuted title="Data" />
       <ListSection>
         <LinkRow icon="remote" title="Command history" routeName="CommandHistory" />
         {isAdmin ? <UnmatchedMessagesRow /> : null}

@@ -54,7 +54,7 @@ function TeamList({ team, searchQuery, onClearSearch, inviteAction }) {
     <Column style={styles.header}>
       {invitations.length > 0 ? (
         <>
-          <SectionTitle isQuiet title="Open invitations" />
+          <SectionTitle isMuted title="Open invitations" />
           <ListSection>
             {invitations.map((invitation) => (
               <InvitationRow key={invitation.id} invitation={invitation} />
@@ -70,7 +70,7 @@ function TeamList({ team, searchQuery, onClearSearch, inviteAction }) {
           action={{ ...inviteAction, label: 'Invite a colleague' }}
         />
       ) : null}
-      {users.length > 0 ? <SectionTitle isQuiet title="Members" /> : null}
+      {users.length > 0 ? <SectionTitle isMuted title="Members" /> : null}
     </Column>
   );
   return (

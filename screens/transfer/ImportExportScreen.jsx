@@ -21,7 +21,7 @@ function ImportSections({ isDisabled }) {
   const openImport = (kind) => navigation.navigate('Import', { kind });
   return (
     <>
-      <SectionTitle isQuiet title="From a spreadsheet" />
+      <SectionTitle isMuted title="From a spreadsheet" />
       <ListSection>
         <ListRow
           icon={SITE_ICON}
@@ -43,7 +43,7 @@ function ImportSections({ isDisabled }) {
           onPress={() => navigation.navigate('GatewayKeys')}
         />
       </ListSection>
-      <SectionTitle isQuiet title="Templates" />
+      <SectionTitle isMuted title="Templates" />
       <ListSection>
         <TemplateRow kind="sites" title="Site template" />
         <TemplateRow kind="assets" title="Asset template" />
@@ -62,7 +62,7 @@ export function ImportExportScreen() {
   return (
     <Screen title={isAdmin ? 'Import and export' : 'Export'}>
       {isAdmin ? <ImportSections isDisabled={isDisabled} /> : null}
-      <SectionTitle isQuiet title="To a spreadsheet" />
+      <SectionTitle isMuted title="To a spreadsheet" />
       <ListSection>
         <ShareRow
           icon={SITE_ICON}

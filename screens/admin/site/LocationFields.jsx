@@ -31,7 +31,7 @@ function useCoordinateRevalidation({ control, getFieldState, trigger }) {
 }
 
 export function LocationFields({ form, nextField }) {
-  const { locate, isLocating, failure } = useCurrentLocation(form.setFieldValues);
+  const { requestLocation, isLocating, failure } = useCurrentLocation(form.setFieldValues);
   useCoordinateRevalidation(form);
 
   function fillFromPair(text) {
@@ -51,7 +51,7 @@ export function LocationFields({ form, nextField }) {
           label: 'Use current location',
           icon: 'crosshairs-gps',
           isBusy: isLocating,
-          onPress: locate,
+          onPress: requestLocation,
         }}
       />
       {failure ? <Notice icon="crosshairs-off" {...FAILURE_NOTICES[failure]} /> : null}

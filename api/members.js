@@ -2,7 +2,8 @@ import { doc, getFirestore, updateDoc } from 'firebase/firestore';
 import { getOrganisationPath } from './documents';
 import { applyTimeout } from './timeout';
 
-export function savePinnedSiteIds(member, pinnedSiteIds) {
+/** The security rules let a member write only their own displayName and pinnedSiteIds. */
+export function updateMember(member, fields) {
   const userRef = doc(getFirestore(), getOrganisationPath(member.orgId, 'users', member.id));
-  return applyTimeout(updateDoc(userRef, { pinnedSiteIds }));
+  return applyTimeout(updateDoc(userRef, fields));
 }
