@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
+import { Button as PaperButton, Icon as PaperIcon } from 'react-native-paper';
 import { useColors } from '../../hooks/useColors';
 import { RADIUS, TOUCH_TARGET_SIZE, TYPE } from '../../theme/tokens';
+
+const ICON_SIZE = 20;
 
 const KINDS = {
   primary: { fill: 'accent', text: 'onAccent' },
@@ -22,10 +24,11 @@ export function Button({
   style,
 }) {
   const colors = useColors();
+  const renderIcon = ({ color }) => <PaperIcon source={icon} color={color} size={ICON_SIZE} />;
   return (
     <PaperButton
       mode="contained"
-      icon={icon}
+      icon={icon ? renderIcon : undefined}
       compact={isSmall}
       loading={isBusy}
       disabled={isDisabled}

@@ -5,6 +5,11 @@ import { MOTION_DURATION_MS, RADIUS } from '../../theme/tokens';
 import { Icon } from '../display/Icon';
 import { ListRow } from '../layout/ListRow';
 
+const CHECK_ICONS = {
+  checkbox: { checked: 'checkbox-marked', unchecked: 'checkbox-blank-outline' },
+  radio: { checked: 'check-circle', unchecked: 'circle-outline' },
+};
+
 function SwitchGraphic({ isOn }) {
   const colors = useColors();
   const thumbStyle = {
@@ -33,10 +38,10 @@ export function SwitchRow({ isOn, onChange, ...rowProps }) {
   );
 }
 
-export function CheckMark({ isChecked }) {
+export function CheckMark({ role = 'checkbox', isChecked }) {
   return (
     <Icon
-      name={isChecked ? 'check-circle' : 'circle-outline'}
+      name={CHECK_ICONS[role][isChecked ? 'checked' : 'unchecked']}
       color={isChecked ? 'accentText' : 'textMuted'}
       size={24}
     />
@@ -51,7 +56,7 @@ export function CheckRow({ role = 'checkbox', isChecked, onChange, ...rowProps }
       role={role}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
-      trailing={<CheckMark isChecked={isChecked} />}
+      trailing={<CheckMark role={role} isChecked={isChecked} />}
     />
   );
 }

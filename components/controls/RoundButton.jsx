@@ -1,7 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { Badge, IconButton } from 'react-native-paper';
 import { useColors } from '../../hooks/useColors';
-import { FONTS, RADIUS, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import {
+  applyOpacity,
+  DISABLED_OPACITY,
+  FONTS,
+  RADIUS,
+  TOUCH_TARGET_SIZE,
+} from '../../theme/tokens';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -22,6 +28,9 @@ export function RoundButton({
   isDisabled = false,
 }) {
   const colors = useColors();
+  const backgroundColor = isDisabled
+    ? applyOpacity(colors.surfaceRaised, DISABLED_OPACITY)
+    : colors[KINDS[kind].fill];
   return (
     <View>
       <IconButton
@@ -31,10 +40,7 @@ export function RoundButton({
         disabled={isDisabled}
         onPress={() => onPress()}
         iconColor={colors[KINDS[kind].icon]}
-        style={[
-          styles.button,
-          { backgroundColor: colors[isDisabled ? 'surface' : KINDS[kind].fill] },
-        ]}
+        style={[styles.button, { backgroundColor }]}
       />
       {badgeCount > 0 ? (
         <Badge

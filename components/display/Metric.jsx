@@ -40,5 +40,5 @@ export function MetricRow({ children }) {
 const styles = StyleSheet.create({
   unit: { letterSpacing: 0 },
   metric: { flexGrow: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
 });

@@ -16,9 +16,14 @@ export function Notice({
   isActionDisabled,
   children,
 }) {
-  const backgroundColor = applyOpacity(useColors()[color], TINT_OPACITY.icon);
+  const colors = useColors();
+  const tintStyle = {
+    backgroundColor: applyOpacity(colors[color], TINT_OPACITY.text),
+    borderColor: applyOpacity(colors[color], TINT_OPACITY.icon),
+  };
   return (
-    <View style={[styles.notice, { backgroundColor }]}>
+    <View style={[styles.notice, { backgroundColor: colors.surface }]}>
+      <View style={[StyleSheet.absoluteFill, styles.tint, tintStyle]} />
       <Icon name={icon} color={color} />
       <View style={styles.content}>
         {title ? <AppText variant="button">{title}</AppText> : null}
@@ -39,6 +44,7 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.lg, borderRadius: RADIUS.card },
+  tint: { borderWidth: 1, borderRadius: RADIUS.card },
   content: { flex: 1, gap: SPACE.xxs },
   action: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginBottom: -SPACE.md },
 });

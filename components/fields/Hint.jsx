@@ -12,5 +12,5 @@ export function Hint({ children }) {
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: SPACE.xs },
+  hint: { marginTop: -SPACE.xxs, marginBottom: SPACE.xs, paddingHorizontal: SPACE.xs },
 });

@@ -6,6 +6,9 @@ import { Card } from '../layout/Card';
 
 const LIST_HEIGHTS = [76, 76, 76, 76, 76];
 
+/** A card of at least this height holds a chart or a diagram below its heading. */
+const MIN_GRAPHIC_CARD_HEIGHT = 150;
+
 const PULSE = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
   animationDuration: 800,
@@ -15,7 +18,7 @@ const PULSE = {
 
 /** Placeholder cards, one for each of heights. */
 export function Skeleton({ heights = LIST_HEIGHTS }) {
-  const lineStyle = [styles.line, { backgroundColor: useColors().surfaceRaised }];
+  const fillStyle = { backgroundColor: useColors().surfaceRaised };
   const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
@@ -26,8 +29,9 @@ export function Skeleton({ heights = LIST_HEIGHTS }) {
     >
       {heights.map((height, index) => (
         <Card key={index} style={[styles.card, { height }]}>
-          <View style={[lineStyle, styles.longLine]} />
-          <View style={[lineStyle, styles.shortLine]} />
+          <View style={[styles.line, styles.longLine, fillStyle]} />
+          <View style={[styles.line, styles.shortLine, fillStyle]} />
+          {height >= MIN_GRAPHIC_CARD_HEIGHT ? <View style={[styles.graphic, fillStyle]} /> : null}
         </Card>
       ))}
     </Animated.View>
@@ -40,4 +44,5 @@ const styles = StyleSheet.create({
   line: { height: 14, borderRadius: RADIUS.pill },
   longLine: { width: '55%' },
   shortLine: { width: '32%' },
+  graphic: { flex: 1, borderRadius: RADIUS.tile, opacity: 0.6 },
 });

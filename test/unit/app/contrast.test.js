@@ -36,13 +36,14 @@ describe.each([
   ['dark', DARK_COLORS],
   ['light', LIGHT_COLORS],
 ])('%s theme', (_name, colors) => {
-  function listIllegibleTokens(backgroundToken, tintOpacity) {
+  /** Tints the background with each token. The text has that token's colour unless textToken is given. */
+  function listIllegibleTokens(backgroundToken, tintOpacity, textToken) {
     return TEXT_TOKENS.filter((token) => {
-      const text = parseChannels(colors[token]);
+      const tint = parseChannels(colors[token]);
       const background = parseChannels(colors[backgroundToken]).map(
-        (value, index) => value + (text[index] - value) * tintOpacity,
+        (value, index) => value + (tint[index] - value) * tintOpacity,
       );
-      return getContrast(text, background) < MIN_CONTRAST;
+      return getContrast(parseChannels(colors[textToken ?? token]), background) < MIN_CONTRAST;
     });
   }
 
@@ -52,5 +53,9 @@ describe.each([
 
   test('every badge is legible on a card', () => {
     expect(listIllegibleTokens('surface', TINT_OPACITY.text)).toEqual([]);
+  });
+
+  test('the action of a notice is legible on every tint', () => {
+    expect(listIllegibleTokens('surface', TINT_OPACITY.text, 'accentText')).toEqual([]);
   });
 });
