@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/display/AppText';
 import { Dot } from '../../components/display/Dot';
 import { Icon } from '../../components/display/Icon';
@@ -35,7 +35,7 @@ function LegendItem({ symbol, label, energy, isWide }) {
 export function ChartLegend({ totals, previousTotals, previousName }) {
   const energyUnit = getEnergyUnit(totals?.generatedKwh);
   return (
-    <Row isWrapping style={styles.legend}>
+    <View style={styles.legend}>
       {Object.entries(SOURCE_LABELS).map(([source, label]) => (
         <LegendItem
           key={source}
@@ -56,12 +56,18 @@ export function ChartLegend({ totals, previousTotals, previousName }) {
         label={`Generated, ${previousName}`}
         energy={formatEnergy(previousTotals?.generatedKwh, energyUnit)}
       />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACE.lg, rowGap: SPACE.xs, marginTop: -SPACE.xs },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.lg,
+    rowGap: SPACE.xs,
+    marginTop: -SPACE.xs,
+  },
   item: { flexGrow: 1, flexBasis: '40%' },
   wideItem: { width: '100%' },
   symbol: { width: SYMBOL_SIZE },

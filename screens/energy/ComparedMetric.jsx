@@ -3,7 +3,7 @@ import { AppText } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
 import { Metric } from '../../components/display/Metric';
 import { Row } from '../../components/layout/Stack';
-import { describeChange, hasFigures } from '../../helpers/energy/figures';
+import { describeChange } from '../../helpers/energy/figures';
 import { SPACE } from '../../theme/tokens';
 
 const DIRECTIONS = {
@@ -22,7 +22,7 @@ export function ComparedMetric({
   ...metricProps
 }) {
   const value = report.totals[field];
-  const change = hasFigures(report) ? describeChange(value, report.previousTotals[field]) : null;
+  const change = describeChange(value, report.previousTotals[field]);
   return (
     <View style={[styles.metric, isLarge && styles.largeMetric]}>
       <Metric variant={isLarge ? 'value' : 'valueSmall'} {...metricProps} {...formatValue(value)} />

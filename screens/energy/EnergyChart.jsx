@@ -12,7 +12,7 @@ import { useOrganisation } from '../../hooks/useSession';
 import { ChartLegend } from './ChartLegend';
 import { EnergyPlot } from './EnergyPlot';
 
-const PLOT_HEIGHT = 128;
+const PLOT_HEIGHT = 136;
 
 function getLegendNote(bar) {
   if (!bar) return 'Touch a bar to read it';
@@ -26,8 +26,9 @@ export function EnergyChart({ report, previousName }) {
   const today = useToday();
   const [selectedIndex, setSelectedIndex] = useState(null);
   const bars = useMemo(() => listBars(report, { timeZone, today }), [report, timeZone, today]);
-  const axis = getValueAxis(0, getPeakKwh(bars));
-  const { unit, unitKwh } = getEnergyUnit(axis.max);
+  const peakKwh = getPeakKwh(bars);
+  const { unit, unitKwh } = getEnergyUnit(report.totals.generatedKwh);
+  const { decimalCount } = getValueAxis(0, peakKwh / unitKwh);
   const selectedBar = bars[selectedIndex];
   const { totals, previousTotals } = selectedBar ?? report;
   const hasPreviousFigures = bars.some((bar) => bar.previousTotals !== null);
@@ -35,12 +36,17 @@ export function EnergyChart({ report, previousName }) {
   return (
     <>
       <Column gap="xxs">
-        <AppText aria-hidden variant="small" color="textMuted">
-          {unit}
-        </AppText>
+        <Row justify="space-between" gap="xs" isWrapping>
+          <AppText aria-hidden variant="small" color="textMuted">
+            {unit}
+          </AppText>
+          <AppText variant="small" color="textMuted">
+            Generated includes battery discharge
+          </AppText>
+        </Row>
         <ChartFrame
-          axis={axis}
-          formatTick={(kwh) => formatNumber(kwh / unitKwh, axis.decimalCount)}
+          axis={getValueAxis(0, peakKwh)}
+          formatTick={(kwh) => formatNumber(kwh / unitKwh, decimalCount)}
           xLabels={listAxisLabels(bars)}
           height={PLOT_HEIGHT}
           itemCount={bars.length}

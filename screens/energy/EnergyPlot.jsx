@@ -8,6 +8,12 @@ const BAR_WIDTH_SHARE = 0.66;
 const SEGMENT_GAP = 1.5;
 const MAX_MARKER_COUNT = 14;
 const DOTTED = [0.1, 5];
+const LINE_PROPS = {
+  fill: 'none',
+  strokeWidth: 2,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+};
 
 function StackedBar({ column, barWidth, isDimmed }) {
   const colors = useColors();
@@ -29,19 +35,12 @@ function StackedBar({ column, barWidth, isDimmed }) {
 }
 
 /** The outline in the card's colour keeps the line readable on top of the bars. */
-function OutlinedLine({ path, color, dashes }) {
+function ConsumptionLine({ path }) {
   const colors = useColors();
-  const lineProps = {
-    d: path,
-    fill: 'none',
-    strokeDasharray: dashes,
-    strokeLinecap: 'round',
-    strokeLinejoin: 'round',
-  };
   return (
     <>
-      <Path {...lineProps} stroke={colors.surface} strokeWidth={4} />
-      <Path {...lineProps} stroke={colors[color]} strokeWidth={2} />
+      <Path {...LINE_PROPS} d={path} stroke={colors.surface} strokeWidth={4} />
+      <Path {...LINE_PROPS} d={path} stroke={colors.text} />
     </>
   );
 }
@@ -67,6 +66,7 @@ export function EnergyPlot({ bars, plot, selectedIndex }) {
           fill={colors.surfaceRaised}
         />
       ) : null}
+      <Path {...LINE_PROPS} d={previousPath} stroke={colors.textMuted} strokeDasharray={DOTTED} />
       {columns.map((column, index) => (
         <StackedBar
           key={index}
@@ -75,8 +75,7 @@ export function EnergyPlot({ bars, plot, selectedIndex }) {
           isDimmed={selectedColumn && column !== selectedColumn}
         />
       ))}
-      <OutlinedLine path={previousPath} color="textMuted" dashes={DOTTED} />
-      <OutlinedLine path={consumedPath} color="text" />
+      <ConsumptionLine path={consumedPath} />
       {markers.map(({ x, y }) => (
         <Circle
           key={x}

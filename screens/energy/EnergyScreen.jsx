@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { RoundButton } from '../../components/controls/RoundButton';
 import { IconTile } from '../../components/display/IconTile';
-import { Notice } from '../../components/display/Notice';
 import { ListRow } from '../../components/layout/ListRow';
 import { ListSection } from '../../components/layout/ListSection';
 import { Screen } from '../../components/layout/Screen';
@@ -10,34 +9,10 @@ import { ALL_SITES_SCOPE } from '../../helpers/energy/scopes';
 import { useEnergySelection } from '../../hooks/energy/useEnergySelection';
 import { useEnergyView } from '../../hooks/energy/useEnergyView';
 import { useIsOffline } from '../../hooks/useConnection';
-import { useIsFleetLive, useSites } from '../../hooks/useFleet';
-import { useIsAdmin } from '../../hooks/useSession';
-import { SITE_ICON } from '../../theme/symbols';
 import { EnergyReport } from './EnergyReport';
 import { ExportSheet } from './ExportSheet';
 import { PeriodControls } from './PeriodControls';
 import { ScopeChip } from './ScopeChip';
-
-function NoSitesNotice({ navigation }) {
-  const isAdmin = useIsAdmin();
-  const isLive = useIsFleetLive();
-  const hasSites = useSites().length > 0;
-  if (hasSites || !isLive) return null;
-  return (
-    <Notice
-      icon={SITE_ICON}
-      color="accentText"
-      title="No sites yet"
-      message={
-        isAdmin
-          ? 'Add a site and connect its gateway to see its energy.'
-          : 'Energy appears here once an Administrator has added a site.'
-      }
-      actionLabel={isAdmin ? 'Add a site' : null}
-      onAction={() => navigation.navigate('SiteEdit', {})}
-    />
-  );
-}
 
 function PlanningLinks({ navigation }) {
   return (
@@ -50,7 +25,7 @@ function PlanningLinks({ navigation }) {
         onPress={() => navigation.navigate('FuelPlanning')}
       />
       <ListRow
-        leading={<IconTile icon="battery-heart-outline" color="battery" />}
+        leading={<IconTile icon="battery-heart-variant" color="battery" />}
         title="Battery planning"
         subtitle="Batteries by health and backup time"
         aria-label="Battery planning"
@@ -99,7 +74,6 @@ export function EnergyScreen({ navigation }) {
 
   return (
     <Screen kind="tab" title="Energy" actions={actions}>
-      <NoSitesNotice navigation={navigation} />
       <PeriodControls selection={selection} onChange={setPeriod} />
       <EnergyReport selection={selection}>
         <PlanningLinks navigation={navigation} />

@@ -53,7 +53,7 @@ function SourceShares({ totals }) {
 }
 
 function getFreshnessText({ data, error }, timeZone) {
-  if (data) return `at ${formatTime(data.computedAt, timeZone)}`;
+  if (data) return `As of ${formatTime(data.computedAt, timeZone)}`;
   return error ? 'Couldn’t load' : 'Not saved';
 }
 

@@ -28,7 +28,7 @@ function StepButton({ icon, label, ...touchableProps }) {
 }
 
 /** Chooses the unit of selection, steps through its periods, and jumps to one from the title. */
-export function PeriodControls({ selection: { unit, range }, onChange }) {
+export function PeriodControls({ selection: { unit, range }, unitControlKind, onChange }) {
   const today = useToday();
   const [sheetUnit, setSheetUnit] = useState(null);
   const title = formatPeriodTitle(unit, range, today);
@@ -41,7 +41,12 @@ export function PeriodControls({ selection: { unit, range }, onChange }) {
 
   return (
     <>
-      <SegmentedControl options={UNIT_OPTIONS} value={unit} onChange={changeUnit} />
+      <SegmentedControl
+        kind={unitControlKind}
+        options={UNIT_OPTIONS}
+        value={unit}
+        onChange={changeUnit}
+      />
       <Row justify="space-between" gap="xs" style={styles.stepper}>
         <StepButton
           icon="chevron-left"

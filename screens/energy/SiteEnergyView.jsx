@@ -16,7 +16,7 @@ export function SiteEnergyView({ siteId }) {
 
   return (
     <Column>
-      <PeriodControls selection={selection} onChange={setPeriod} />
+      <PeriodControls selection={selection} unitControlKind="secondary" onChange={setPeriod} />
       <EnergyReport selection={selection} />
       <TextButton
         icon="tray-arrow-up"

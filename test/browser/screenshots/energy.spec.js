@@ -61,7 +61,7 @@ test('energy of the sample fleet', async ({ page }) => {
 test('energy states', async ({ page }) => {
   const admin = await createAdmin();
   await openEnergy(page, admin);
-  await expect(getText(page, 'No figures for this period')).toBeVisible();
+  await expect(getText(page, 'No sites yet')).toBeVisible();
   await captureScreen(page, 'energy-empty');
 
   const { siteId } = await createSite(admin, { name: LONG_NAME });
@@ -83,6 +83,10 @@ test('energy states', async ({ page }) => {
   await page.context().setOffline(true);
   await captureScreen(page, 'energy-offline');
   await page.context().setOffline(false);
+
+  await pressControl(page, 'Previous period');
+  await expect(getText(page, 'No figures for this period')).toBeVisible();
+  await captureScreen(page, 'energy-no-figures');
 
   await page.route(REPORT_URL, noop);
   await pressControl(page, 'Previous period');
