@@ -64,5 +64,8 @@ export function formatPowerDuration(site, readings, nowMs) {
   if (site.status === 'offline' || site.powerSource === 'unknown') return null;
   if (readings?.powerSource !== site.powerSource) return null;
   const durationMs = nowMs - readings.powerSourceChangedAt;
-  return durationMs < MINUTE_MS ? null : `for ${formatDuration(durationMs)}`;
+  if (durationMs < MINUTE_MS) return null;
+  const duration = formatDuration(durationMs);
+  // The battery's sentence ends with the time left, which "for" would seem to continue.
+  return site.powerSource === 'battery' ? `${duration} so far` : `for ${duration}`;
 }

@@ -8,7 +8,7 @@ const ALARM_ICONS = {
   fuel_loss: 'water-alert-outline',
   generator_fault: 'engine-off-outline',
   generator_not_in_auto: 'hand-back-right-outline',
-  low_soh: 'battery-heart',
+  low_soh: 'battery-heart-variant',
   high_temp: 'thermometer-alert',
   door_open: 'door-open',
 };

@@ -17,6 +17,7 @@ import { joinDetails } from '../../helpers/text';
 import { useCurrentLevel } from '../../hooks/alarms/useCurrentLevel';
 import { useDataClock } from '../../hooks/useClock';
 import { useSite } from '../../hooks/useFleet';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { SPACE } from '../../theme/tokens';
 import { AlarmIcon } from './AlarmIcon';
 
@@ -36,7 +37,7 @@ function AlarmSummary({ alarm, hasSiteName }) {
   const clock = useDataClock();
   const reading = useCurrentLevel(alarm);
   const ageMs = clock.nowMs - alarm.raisedAt;
-  const ageText = ageMs < MINUTE_MS ? 'just now' : formatShortDuration(ageMs);
+  const ageText = ageMs < MINUTE_MS ? 'Just now' : formatShortDuration(ageMs);
 
   return (
     <Column gap="xxs" isFlexible>
@@ -80,9 +81,10 @@ function AlarmSummary({ alarm, hasSiteName }) {
 
 /** A row of a ListSection or a VirtualList. */
 export function AlarmRow({ alarm, hasSiteName = true, leading, ...touchableProps }) {
+  const icon = useIsCompact() ? null : <AlarmIcon alarm={alarm} />;
   return (
     <Touchable {...touchableProps} style={styles.row}>
-      {leading ?? <AlarmIcon alarm={alarm} />}
+      {leading ?? icon}
       <AlarmSummary alarm={alarm} hasSiteName={hasSiteName} />
     </Touchable>
   );

@@ -58,7 +58,7 @@ export function AlarmsScreen({ navigation, route }) {
     <>
       {tab === 'open' && selection.selectableCount > 0 ? (
         <RoundButton
-          icon="checkbox-multiple-marked-outline"
+          icon="format-list-checks"
           label="Select alarms"
           isDisabled={isOffline}
           onPress={selection.selectNone}

@@ -19,7 +19,7 @@ export function ClearedAlarmList({ filters, onOpenAlarm }) {
         icon="history"
         color="textMuted"
         title="No cleared alarms yet"
-        message="An alarm moves here when its cause ends, with how long it lasted and who acknowledged it."
+        message="An alarm moves here when its cause ends."
       />
     </NoMatchingAlarms>
   );

@@ -24,7 +24,9 @@ function SelectableAlarmRow({ alarm, selection, onOpenAlarm }) {
       />
     );
   }
-  if (!isSelectable) return <AlarmRow alarm={alarm} isDisabled />;
+  if (!isSelectable) {
+    return <AlarmRow alarm={alarm} isDisabled leading={<View style={styles.checkMark} />} />;
+  }
   return (
     <AlarmRow
       alarm={alarm}

@@ -3,6 +3,7 @@ import { AppText } from '../../components/display/AppText';
 import { IconTile } from '../../components/display/IconTile';
 import { Column } from '../../components/layout/Stack';
 import { useColors } from '../../hooks/useColors';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { applyOpacity, RADIUS, SPACE } from '../../theme/tokens';
 
 export const HEADING_GRAPHIC_SIZE = 112;
@@ -25,10 +26,16 @@ export function HeadingIcon({ icon, color }) {
 
 /** An optional graphic above a centred title, then message or children. */
 export function CommandHeading({ graphic, title, message, children }) {
+  const isCompact = useIsCompact();
   return (
     <Column gap="xxs" style={styles.heading}>
       {graphic ? <View style={styles.graphic}>{graphic}</View> : null}
-      <AppText role="heading" variant="title" align="center">
+      <AppText
+        role="heading"
+        variant="title"
+        align="center"
+        style={isCompact && styles.compactTitle}
+      >
         {title}
       </AppText>
       {message ? (
@@ -43,6 +50,7 @@ export function CommandHeading({ graphic, title, message, children }) {
 
 const styles = StyleSheet.create({
   heading: { paddingBottom: SPACE.xs },
+  compactTitle: { fontSize: 24, lineHeight: 31 },
   message: { paddingHorizontal: SPACE.sm },
   graphic: { alignSelf: 'center', marginBottom: SPACE.sm },
   outerRing: { padding: OUTER_RING_WIDTH, borderRadius: RADIUS.pill },

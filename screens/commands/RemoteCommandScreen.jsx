@@ -55,6 +55,8 @@ function CommandConfirmation({ site, asset, action, plant, isPlantLive, retriedS
   const commandName = formatCommandName({ action, parameters });
   const targetName = joinDetails(asset.name, `${site.name} (${site.code})`);
   const warningNotices = <CommandWarnings siteId={site.id} action={action} warnings={warnings} />;
+  // On a compact screen this card comes last, so that the warnings show without scrolling.
+  const stateCard = <LiveStateCard target={{ action, asset, plant }} />;
   const hasRoomForIcon = !isCompact && !hasSetpoint && !refusal && warnings.length <= 1;
 
   // The key cancels a hold in progress when what it would confirm changes.
@@ -80,7 +82,7 @@ function CommandConfirmation({ site, asset, action, plant, isPlantLive, retriedS
         title={label}
         message={targetName}
       />
-      <LiveStateCard target={{ action, asset, plant }} />
+      {isCompact ? null : stateCard}
       {hasSetpoint ? (
         <SetpointCard
           setpointC={setpointC}
@@ -89,6 +91,7 @@ function CommandConfirmation({ site, asset, action, plant, isPlantLive, retriedS
         />
       ) : null}
       {phase === 'blocked' ? null : warningNotices}
+      {isCompact ? stateCard : null}
     </Screen>
   );
 }

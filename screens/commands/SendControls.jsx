@@ -25,7 +25,7 @@ function getReminder({ phase, isRefused, warnings }) {
   if (phase !== 'ready') return '';
   return joinDetails(
     isRefused && 'Not sent',
-    warnings.length > 0 && `Holding accepts: ${formatWarningLabels(warnings)}`,
+    warnings.length > 0 && `You accept the risk: ${formatWarningLabels(warnings)}`,
   );
 }
 

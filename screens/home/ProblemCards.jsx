@@ -7,9 +7,11 @@ import { CardGrid } from '../../components/layout/CardGrid';
 import { Row } from '../../components/layout/Stack';
 import { formatNumber } from '../../helpers/formatNumbers';
 import { useOpenSiteList } from '../../hooks/sites/useOpenSiteList';
+import { useIsCompact } from '../../hooks/useIsCompact';
 
 function ProblemCard({ alarmType, count, caption, icon, color }) {
   const openSiteList = useOpenSiteList();
+  const isCompact = useIsCompact();
   const { label } = ALARM_TYPES[alarmType];
   return (
     <Card
@@ -24,9 +26,11 @@ function ProblemCard({ alarmType, count, caption, icon, color }) {
       </Row>
       <View>
         <AppText variant="bodyStrong">{label}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {caption}
-        </AppText>
+        {isCompact ? null : (
+          <AppText variant="caption" color="textMuted">
+            {caption}
+          </AppText>
+        )}
       </View>
     </Card>
   );

@@ -1,8 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/controls/Chip';
 import { RoundButton } from '../../components/controls/RoundButton';
 import { SiteStatusDot } from '../../components/display/Dot';
-import { Row } from '../../components/layout/Stack';
 import { formatNumber } from '../../helpers/formatNumbers';
 import { summarizeFleet } from '../../helpers/sites/fleetSummary';
 import { useSites } from '../../hooks/useFleet';
@@ -15,35 +14,42 @@ const FILTER_STATUSES = ['alarm', 'offline'];
 export function MapToolbar({ status, onStatusChange, onFit }) {
   const { siteCount, statusCounts } = summarizeFleet(useSites());
   return (
-    <Row align="flex-start" style={styles.overlay}>
-      <Row isFlexible isWrapping style={styles.overlay}>
-        <Chip
-          label={`All ${formatNumber(siteCount)}`}
-          fill="background"
-          isSelected={status === null}
-          onPress={() => onStatusChange(null)}
-        />
-        {FILTER_STATUSES.map((chipStatus) => (
-          <Chip
-            key={chipStatus}
-            label={`${SITE_STATUS_SYMBOLS[chipStatus].label} ${formatNumber(statusCounts[chipStatus])}`}
-            leading={status === chipStatus ? null : <SiteStatusDot status={chipStatus} />}
-            fill="background"
-            isSelected={status === chipStatus}
-            onPress={() => onStatusChange(chipStatus)}
-          />
-        ))}
-      </Row>
-      <RoundButton
-        kind="overlay"
-        icon="fit-to-screen-outline"
-        label="Fit map to sites"
-        onPress={onFit}
+    <View style={styles.toolbar}>
+      <Chip
+        label={`All ${formatNumber(siteCount)}`}
+        fill="background"
+        isSelected={status === null}
+        onPress={() => onStatusChange(null)}
       />
-    </Row>
+      {FILTER_STATUSES.map((chipStatus) => (
+        <Chip
+          key={chipStatus}
+          label={`${SITE_STATUS_SYMBOLS[chipStatus].label} ${formatNumber(statusCounts[chipStatus])}`}
+          leading={status === chipStatus ? null : <SiteStatusDot status={chipStatus} />}
+          fill="background"
+          isSelected={status === chipStatus}
+          onPress={() => onStatusChange(chipStatus)}
+        />
+      ))}
+      <View style={styles.fitButton}>
+        <RoundButton
+          kind="overlay"
+          icon="fit-to-screen-outline"
+          label="Fit map to sites"
+          onPress={onFit}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { columnGap: SPACE.sm, rowGap: 0, pointerEvents: 'box-none' },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
+    pointerEvents: 'box-none',
+  },
+  fitButton: { marginLeft: 'auto' },
 });

@@ -26,7 +26,7 @@ const EVENT_SYMBOLS = {
 const EMPTY_ROW = {
   icon: EVENT_SYMBOLS.refill.icon,
   title: 'None recorded yet',
-  subtitle: 'Rises in the fuel level appear here, and so do falls while the engine is stopped.',
+  subtitle: 'Refills appear here, as does fuel lost while the engine is stopped.',
 };
 
 function FuelEventRow({ event }) {

@@ -30,7 +30,7 @@ export function FuelSummaryCard({ rows }) {
         />
       </MetricRow>
       <AppText variant="caption" color="textMuted">
-        {`Days run until the tank is empty, at the last 7 days’ use. Urgent is within ${URGENT_DAY_COUNT} days, or under ${organisation.lowFuelPct}%.`}
+        {`Based on the last 7 days’ use. Urgent means empty within ${URGENT_DAY_COUNT} days, or under ${organisation.lowFuelPct}% now.`}
       </AppText>
     </Card>
   );

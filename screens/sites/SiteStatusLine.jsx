@@ -9,6 +9,7 @@ import { hasNeverConnected, NEVER_CONNECTED_SYMBOL } from '../../helpers/sites/l
 import { useLastSeen } from '../../hooks/sites/useLastSeen';
 import { useSitePin } from '../../hooks/sites/usePinnedSites';
 import { useIsOffline } from '../../hooks/useConnection';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { SITE_STATUS_SYMBOLS } from '../../theme/symbols';
 import { SPACE } from '../../theme/tokens';
 
@@ -27,6 +28,7 @@ function PinButton({ siteId }) {
 
 export function SiteStatusLine({ site }) {
   const { lastSeenAt, nowMs } = useLastSeen(site, { refreshMs: SECOND_MS });
+  const ageLabel = useIsCompact() ? 'Seen' : 'Last seen';
   const symbol = hasNeverConnected(site)
     ? NEVER_CONNECTED_SYMBOL
     : SITE_STATUS_SYMBOLS[site.status];
@@ -36,7 +38,7 @@ export function SiteStatusLine({ site }) {
         <Badge {...symbol} />
         {lastSeenAt === null ? null : (
           <AppText variant="caption" color="textMuted">
-            {`Last seen ${formatAge(lastSeenAt, nowMs)}`}
+            {`${ageLabel} ${formatAge(lastSeenAt, nowMs)}`}
           </AppText>
         )}
       </Row>

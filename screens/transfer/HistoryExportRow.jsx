@@ -24,9 +24,9 @@ function HistoryExportSheet({ collectionName, onClose }) {
       subtitle="Times are in your organisation’s time zone."
       onClose={onClose}
     >
-      <DateBox label="From" date={startDate} maxDate={endDate} onChange={setStartDate} />
+      <DateBox label="First day" date={startDate} maxDate={endDate} onChange={setStartDate} />
       <DateBox
-        label="To"
+        label="Last day"
         date={endDate}
         minDate={startDate}
         maxDate={today}

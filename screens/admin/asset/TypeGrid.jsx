@@ -1,5 +1,5 @@
 import { ASSET_TYPES } from '@mastwatch/functions/domain/assetTypes';
-import { chunk, clamp } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Touchable } from '../../../components/controls/Touchable';
 import { AppText } from '../../../components/display/AppText';
@@ -11,6 +11,16 @@ import { RADIUS, SPACE } from '../../../theme/tokens';
 
 /** The window width that a column needs for "Generator" at the normal text size. */
 const MIN_COLUMN_WIDTH = 88;
+
+/** Splits the asset types into rows of nearly equal length, each at most maxColumnCount. */
+function listTypeRows(maxColumnCount) {
+  const types = Object.keys(ASSET_TYPES);
+  const rowCount = Math.ceil(types.length / maxColumnCount);
+  const getStartIndex = (rowIndex) => Math.ceil((rowIndex * types.length) / rowCount);
+  return range(rowCount).map((rowIndex) =>
+    types.slice(getStartIndex(rowIndex), getStartIndex(rowIndex + 1)),
+  );
+}
 
 function TypeTile({ type, isSelected, onPress }) {
   const colors = useColors();
@@ -35,7 +45,7 @@ export function TypeGrid({ selectedType, onSelect }) {
   const columnCount = clamp(Math.floor(width / fontScale / MIN_COLUMN_WIDTH), 1, 4);
   return (
     <Column role="radiogroup" gap="sm">
-      {chunk(Object.keys(ASSET_TYPES), columnCount).map((types) => (
+      {listTypeRows(columnCount).map((types) => (
         <Row key={types[0]} gap="sm" align="stretch">
           {types.map((type) => (
             <TypeTile

@@ -65,6 +65,7 @@ function GatewayDetails({ site, assets, readings }) {
       />
       {hasUncopiedKey && status !== 'connected' ? (
         <LeaveGuard
+          isDestructive
           title="Leave without copying the key?"
           message="It can’t be shown again. If you lose it, you’ll have to replace it."
           confirmLabel="Leave"

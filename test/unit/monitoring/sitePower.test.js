@@ -62,6 +62,12 @@ describe('formatPowerDuration', () => {
     );
   });
 
+  test('words the time on battery apart from the time left', () => {
+    const batteryReadings = { ...readings, powerSource: 'battery' };
+    const durationText = formatPowerDuration(buildBatterySite('A', 60), batteryReadings, NOW_MS);
+    expect(normalizeSpaces(durationText)).toBe('4 h 55 min so far');
+  });
+
   test('is null for cached readings of an earlier source', () => {
     expect(formatPowerDuration(buildBatterySite('A', 60), readings, NOW_MS)).toBeNull();
   });
