@@ -19,6 +19,10 @@ export const DARK_COLORS = {
   generator: '#C39BF5',
   solar: '#FFD34D',
   battery: '#4FD1A5',
+  gridFill: '#6CB4EE',
+  generatorFill: '#C39BF5',
+  solarFill: '#FFD34D',
+  batteryFill: '#4FD1A5',
   backdrop: '#0B0909A6',
   shadow: '#00000059',
   onHero: '#F8F8F8',
@@ -43,6 +47,11 @@ export const LIGHT_COLORS = {
   generator: '#7443B8',
   solar: '#8A6600',
   battery: '#0B7556',
+  // A chart's fill needs a contrast of only 3:1, so it is brighter than the source's text colour.
+  gridFill: '#4596DE',
+  generatorFill: '#9566DB',
+  solarFill: '#C98600',
+  batteryFill: '#17A37B',
   backdrop: '#211D1D73',
   shadow: '#211D1D29',
 };

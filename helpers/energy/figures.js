@@ -1,12 +1,16 @@
 import { formatNumber, formatQuantity } from '../formatNumbers';
 
-/** Each source is also the name of its colour token. */
 export const SOURCE_LABELS = {
   grid: 'Grid',
   generator: 'Generator',
   solar: 'Solar',
   battery: 'Battery',
 };
+
+/** Returns the name of the colour token that fills source's part of a chart. */
+export function getSourceFill(source) {
+  return `${source}Fill`;
+}
 
 /** A larger unit starts at 10, so that one site's month stays in the unit of its bills. */
 const ENERGY_UNITS = [

@@ -4,7 +4,12 @@ import { Dot } from '../../components/display/Dot';
 import { Icon } from '../../components/display/Icon';
 import { Quantity } from '../../components/display/Metric';
 import { Row } from '../../components/layout/Stack';
-import { formatEnergy, getEnergyUnit, SOURCE_LABELS } from '../../helpers/energy/figures';
+import {
+  formatEnergy,
+  getEnergyUnit,
+  getSourceFill,
+  SOURCE_LABELS,
+} from '../../helpers/energy/figures';
 import { formatQuantity } from '../../helpers/formatNumbers';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { SPACE } from '../../theme/tokens';
@@ -39,7 +44,7 @@ export function ChartLegend({ totals, previousTotals, previousName }) {
       {Object.entries(SOURCE_LABELS).map(([source, label]) => (
         <LegendItem
           key={source}
-          symbol={<Dot color={source} />}
+          symbol={<Dot color={getSourceFill(source)} />}
           label={label}
           energy={formatEnergy(totals?.generatedKwhBySource[source], energyUnit)}
         />

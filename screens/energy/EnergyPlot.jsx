@@ -1,5 +1,6 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { layOutBars } from '../../helpers/energy/chartLayout';
+import { getSourceFill } from '../../helpers/energy/figures';
 import { useColors } from '../../hooks/useColors';
 import { DISABLED_OPACITY, SPACE } from '../../theme/tokens';
 
@@ -27,7 +28,7 @@ function StackedBar({ column, barWidth, isDimmed }) {
           width={barWidth}
           height={Math.max(height - SEGMENT_GAP, height / 2)}
           rx={Math.min(barWidth / 4, height / 4, 3)}
-          fill={colors[source]}
+          fill={colors[getSourceFill(source)]}
         />
       ))}
     </G>

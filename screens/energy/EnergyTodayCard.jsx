@@ -6,7 +6,12 @@ import { Metric, MetricRow } from '../../components/display/Metric';
 import { Card, CardHeader } from '../../components/layout/Card';
 import { Row } from '../../components/layout/Stack';
 import { Skeleton } from '../../components/states/Skeleton';
-import { describeTotals, formatEnergy, SOURCE_LABELS } from '../../helpers/energy/figures';
+import {
+  describeTotals,
+  formatEnergy,
+  getSourceFill,
+  SOURCE_LABELS,
+} from '../../helpers/energy/figures';
 import { TODAY_PERIOD } from '../../helpers/energy/periods';
 import { ALL_SITES_SCOPE } from '../../helpers/energy/scopes';
 import { formatDate, formatTime } from '../../helpers/formatTimes';
@@ -25,7 +30,7 @@ function SourceShares({ totals }) {
   const sources = ENERGY_SOURCES.filter((source) => totals?.generatedKwhBySource[source] > 0);
   const getShareStyle = (source) => ({
     flex: (100 * totals.generatedKwhBySource[source]) / totals.generatedKwh,
-    backgroundColor: colors[source],
+    backgroundColor: colors[getSourceFill(source)],
   });
   return (
     <>
@@ -41,7 +46,7 @@ function SourceShares({ totals }) {
       <Row justify="space-between" gap="xs" isWrapping>
         {ENERGY_SOURCES.map((source) => (
           <Row key={source} gap="xs">
-            <Dot color={source} size={8} />
+            <Dot color={getSourceFill(source)} size={8} />
             <AppText variant="caption" color="textMuted">
               {SOURCE_LABELS[source]}
             </AppText>

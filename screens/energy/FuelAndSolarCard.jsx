@@ -18,7 +18,7 @@ export function FuelAndSolarCard({ report, previousName }) {
           <Ring
             size={60}
             thickness={9}
-            segments={[{ percent: renewablePct ?? 0, color: 'solar' }]}
+            segments={[{ percent: renewablePct ?? 0, color: 'solarFill' }]}
           />
         )}
         <Column isFlexible>

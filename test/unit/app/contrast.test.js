@@ -2,6 +2,7 @@ import { sum } from 'es-toolkit';
 import { DARK_COLORS, LIGHT_COLORS, TINT_OPACITY } from '../../../theme/tokens';
 
 const MIN_CONTRAST = 4.5;
+const MIN_GRAPHIC_CONTRAST = 3;
 const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 const TEXT_TOKENS = [
   'text',
@@ -50,6 +51,14 @@ describe.each([
   test.each(['background', 'surface'])('every text colour is legible on %s', (backgroundToken) => {
     expect(listIllegibleTokens(backgroundToken, 0)).toEqual([]);
   });
+
+  test.each(['gridFill', 'generatorFill', 'solarFill', 'batteryFill'])(
+    '%s stands out on a card',
+    (token) => {
+      const contrast = getContrast(parseChannels(colors[token]), parseChannels(colors.surface));
+      expect(contrast).toBeGreaterThanOrEqual(MIN_GRAPHIC_CONTRAST);
+    },
+  );
 
   test('every badge is legible on a card', () => {
     expect(listIllegibleTokens('surface', TINT_OPACITY.text)).toEqual([]);
