@@ -10,6 +10,13 @@ const LEADING_BUTTONS = {
   close: { icon: 'close', label: 'Close' },
 };
 
+const MAX_SHORT_TITLE_LENGTH = 32;
+
+/** A long name is set smaller, because its end often tells two sites apart. */
+function getTitleVariant(title) {
+  return title.length > MAX_SHORT_TITLE_LENGTH ? 'bodyStrong' : 'subtitle';
+}
+
 /** kind is back, close, or tab for a large title without a button. */
 export function ScreenHeader({ kind = 'back', title, subtitle, actions, onBack }) {
   const navigation = useNavigation();
@@ -22,8 +29,8 @@ export function ScreenHeader({ kind = 'back', title, subtitle, actions, onBack }
       <View style={[styles.titles, isTab && styles.tabTitles]}>
         <AppText
           role="heading"
-          variant={isTab ? 'title' : 'subtitle'}
-          numberOfLines={2}
+          variant={isTab ? 'title' : getTitleVariant(title)}
+          numberOfLines={3}
           style={styles.title}
         >
           {title}
