@@ -48,6 +48,13 @@ export async function openApp(page, { user, path = '/' } = {}) {
   await pressControl(page, 'Sign in');
 }
 
+/** The page learns of a new colour scheme or size in one frame, and draws it in the next. */
+function waitForRedraw(page) {
+  return page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
+}
+
 /** Saves the screen as <name>-<width>-<scheme>.png for both phone sizes, in light and dark. */
 export async function captureScreen(page, name) {
   const session = await page.context().newCDPSession(page);
@@ -57,6 +64,7 @@ export async function captureScreen(page, name) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
+      await waitForRedraw(page);
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
       await page.screenshot({
         path: `${SCREENSHOT_DIRECTORY}/${name}-${viewport.width}-${colorScheme}.png`,
