@@ -16,10 +16,10 @@ import { updateSiteStates } from './updateSiteStates.js';
 
 const ORGANISATION_CONCURRENCY = 4;
 
-/** Whether the thresholds change one of the site's alarms, or its copy of offlineAfterMin. */
+/** Whether the thresholds change an alarm, or readings.offlineAfterMin, which is null while offline. */
 function isSiteAffected({ readings, gateway, organisation }) {
   if (gateway === null) return false;
-  if (readings.offlineAfterMin !== organisation.offlineAfterMin) return true;
+  if (![null, organisation.offlineAfterMin].includes(readings.offlineAfterMin)) return true;
   const state = decodeReadings(readings);
   const { alarms } = applyThresholds(state, getSiteContext({ gateway, organisation }, Date.now()));
   return listAlarmChanges(state.alarms, alarms).length > 0;
