@@ -8,14 +8,14 @@ import { formatAssetsTemplate, formatSitesTemplate } from './templates';
 export const IMPORT_KINDS = {
   sites: {
     noun: 'site',
-    callableName: 'importSites',
+    functionName: 'importSites',
     fields: SITE_IMPORT_FIELDS,
     createRowPlanner: createSiteRowPlanner,
     formatTemplate: formatSitesTemplate,
   },
   assets: {
     noun: 'asset',
-    callableName: 'importAssets',
+    functionName: 'importAssets',
     fields: ASSET_IMPORT_FIELDS,
     createRowPlanner: createAssetRowPlanner,
     formatTemplate: formatAssetsTemplate,

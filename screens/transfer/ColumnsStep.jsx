@@ -27,7 +27,7 @@ export function ColumnsStep({ draft, onPlanned, ...stepProps }) {
   const incompleteMessage = getIncompleteMessage(draft);
   const rowCount = draft.table.rows.length;
 
-  function submit() {
+  function submitColumns() {
     setIsSubmitted(true);
     if (!incompleteMessage) preview.run();
   }
@@ -51,7 +51,7 @@ export function ColumnsStep({ draft, onPlanned, ...stepProps }) {
       <Button
         label={`Preview ${formatCount(rowCount, 'row')}`}
         isDisabled={isOffline || !isFleetLive}
-        onPress={submit}
+        onPress={submitColumns}
       />
     </>
   );

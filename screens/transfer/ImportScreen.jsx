@@ -14,7 +14,7 @@ function FileImport({ kind, file, onDiscardFile }) {
   const draft = useImportDraft(kind, file.table);
   const [entries, setEntries] = useState(null);
   const run = useBatchRun({
-    functionName: IMPORT_KINDS[kind].callableName,
+    functionName: IMPORT_KINDS[kind].functionName,
     batchSize: MAX_IMPORT_ROWS,
     getData: (batch) => ({ rows: batch.map((entry) => entry.input), dryRun: false }),
     getResults: applyImportResult,

@@ -1,5 +1,5 @@
 import { signIn } from '../../../dev/client/userClient.js';
-import { readStoredCollection, readStoredDocument } from '../../support/storedDocuments.js';
+import { readStoredDocument } from '../../support/storedDocuments.js';
 
 /** Returns the custom claims of a new ID token for user. */
 export async function readClaims(user) {
@@ -10,9 +10,4 @@ export async function readClaims(user) {
 
 export function readUser({ orgId, userId }) {
   return readStoredDocument(`orgs/${orgId}/users/${userId}`);
-}
-
-export async function readAuditEntries(orgId, action) {
-  const entries = await readStoredCollection(`orgs/${orgId}/auditEntries`);
-  return entries.filter((entry) => entry.action === action);
 }

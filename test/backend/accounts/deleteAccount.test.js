@@ -12,7 +12,8 @@ import {
   readStoredDocument,
   setStoredDocument,
 } from '../../support/storedDocuments.js';
-import { readAuditEntries, readUser } from './accountRecords.js';
+import { readAuditEntries } from '../organisationRecords.js';
+import { readUser } from './accountRecords.js';
 
 describe('a member who is not the last Administrator', () => {
   let admin;
@@ -42,7 +43,7 @@ describe('a member who is not the last Administrator', () => {
   });
 
   test('is audited', async () => {
-    expect(await readAuditEntries(admin.orgId, 'deleteAccount')).toMatchObject([
+    expect(await readAuditEntries(admin, 'deleteAccount')).toMatchObject([
       { userId: viewer.userId, userName: 'Duty viewer' },
     ]);
   });

@@ -5,7 +5,8 @@ import {
   readStoredDocument,
   updateStoredDocument,
 } from '../../support/storedDocuments.js';
-import { readAuditEntries, readClaims, readUser } from './accountRecords.js';
+import { readAuditEntries } from '../organisationRecords.js';
+import { readClaims, readUser } from './accountRecords.js';
 
 const UNKNOWN_CODE_ERROR = { code: 'not-found', details: { reason: 'invitation_unknown' } };
 
@@ -188,7 +189,7 @@ test.each([
 ])('%s audits the address and the role', async (action, valuesField, completeAction) => {
   await completeAction(await inviteUser());
 
-  const entries = await readAuditEntries(admin.orgId, action);
+  const entries = await readAuditEntries(admin, action);
   expect(entries.map((entry) => entry[valuesField])).toContainEqual({
     email: invitee.email,
     role: 'viewer',

@@ -1,6 +1,7 @@
 import { createAdmin, createUser } from '../../support/fixtures.js';
 import { readStoredDocument, updateStoredDocument } from '../../support/storedDocuments.js';
-import { readAuditEntries, readClaims, readUser } from './accountRecords.js';
+import { readAuditEntries } from '../organisationRecords.js';
+import { readClaims, readUser } from './accountRecords.js';
 
 const ORGANISATION_DATA = { name: 'Coast Towers', timeZone: 'Asia/Kolkata', displayName: 'NOC' };
 
@@ -38,7 +39,7 @@ describe('createOrganisation', () => {
   });
 
   test('writes an audit entry', async () => {
-    expect(await readAuditEntries(admin.orgId, 'createOrganisation')).toMatchObject([
+    expect(await readAuditEntries(admin, 'createOrganisation')).toMatchObject([
       { userName: 'NOC', newValues: { name: 'Coast Towers', timeZone: 'Asia/Kolkata' } },
     ]);
   });
@@ -81,14 +82,14 @@ describe('updateOrganisation', () => {
   test('audits the old and new value of each changed field', async () => {
     await admin.call('updateOrganisation', { lowFuelPct: 30, lowSohPct: 70 });
 
-    const [{ oldValues, newValues }] = await readAuditEntries(admin.orgId, 'updateOrganisation');
+    const [{ oldValues, newValues }] = await readAuditEntries(admin, 'updateOrganisation');
     expect([oldValues, newValues]).toEqual([{ lowFuelPct: 20 }, { lowFuelPct: 30 }]);
   });
 
   test('audits nothing when nothing changes', async () => {
     await admin.call('updateOrganisation', { lowFuelPct: 20 });
 
-    expect(await readAuditEntries(admin.orgId, 'updateOrganisation')).toEqual([]);
+    expect(await readAuditEntries(admin, 'updateOrganisation')).toEqual([]);
   });
 
   test('names the field and the value of an invalid threshold', async () => {

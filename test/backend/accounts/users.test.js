@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createAdmin, createGroup, createMember } from '../../support/fixtures.js';
 import { readStoredCollection, readStoredDocument } from '../../support/storedDocuments.js';
-import { readAuditEntries, readClaims, readUser } from './accountRecords.js';
+import { readAuditEntries } from '../organisationRecords.js';
+import { readClaims, readUser } from './accountRecords.js';
 
 const LAST_ADMIN_ERROR = { code: 'failed-precondition', details: { reason: 'last_admin' } };
 
@@ -32,7 +33,7 @@ describe('a demoted Operator', () => {
   });
 
   test('is audited with the old and the new role', async () => {
-    expect(await readAuditEntries(admin.orgId, 'updateUser')).toContainEqual(
+    expect(await readAuditEntries(admin, 'updateUser')).toContainEqual(
       expect.objectContaining({
         userId: admin.userId,
         targetName: 'Duty operator',
@@ -64,7 +65,7 @@ describe('a removed Operator', () => {
   });
 
   test('is audited', async () => {
-    expect(await readAuditEntries(admin.orgId, 'removeUser')).toMatchObject([
+    expect(await readAuditEntries(admin, 'removeUser')).toMatchObject([
       { oldValues: { email: member.email, role: 'operator' }, newValues: null },
     ]);
   });

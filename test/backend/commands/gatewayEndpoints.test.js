@@ -45,16 +45,29 @@ describe('pollCommands', () => {
     );
   });
 
-  test('records the fetch and repeats the command until it is acknowledged', async () => {
-    const { site, commandId, sendAnswer } = await createQueuedCommand();
+  test('records the fetch', async () => {
+    const { site, commandId } = await createQueuedCommand();
     await site.gateway.pollCommands();
 
     expect(await readCommand(site, commandId)).toMatchObject({
       status: 'sent',
       deliveredAt: expect.any(Number),
     });
+  });
+
+  test('repeats a fetched command', async () => {
+    const { site, commandId } = await createQueuedCommand();
+    await site.gateway.pollCommands();
+
     expect((await site.gateway.pollCommands()).body.commands).toMatchObject([{ commandId }]);
+  });
+
+  test('does not repeat an acknowledged command', async () => {
+    const { site, sendAnswer } = await createQueuedCommand();
+    await site.gateway.pollCommands();
+
     await sendAnswer('acknowledged');
+
     expect((await site.gateway.pollCommands()).body.commands).toEqual([]);
   });
 

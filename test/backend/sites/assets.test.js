@@ -1,13 +1,9 @@
 import { range } from 'es-toolkit';
+import { createOnlineSite, sendCommand } from '../../support/commandFixtures.js';
 import { buildAssetData, createAdmin, createAsset, createSite } from '../../support/fixtures.js';
-import {
-  createOnlineSite,
-  listOutcomes,
-  readAuditEntries,
-  readRecord,
-  readSiteRecords,
-  startGenerator,
-} from './support.js';
+import { readAuditEntries, readRecord } from '../organisationRecords.js';
+import { readSiteCollection } from '../telemetry/siteDocuments.js';
+import { listOutcomes } from './listOutcomes.js';
 
 let admin;
 
@@ -92,11 +88,13 @@ describe('saveAsset', () => {
   });
 
   test('clears the alarms of the old type at a type change', async () => {
-    const site = await createOnlineSite(admin, { fuelPct: 15 });
+    const site = await createOnlineSite(admin, {
+      values: { 'DG-1': { run_state: 0, fuel_pct: 15 } },
+    });
 
     await editGenerator(site, { type: 'solar' });
 
-    expect(await readSiteRecords(admin, 'alarms', site)).toMatchObject([{ isOpen: false }]);
+    expect(await readSiteCollection(admin, site, 'alarms')).toMatchObject([{ isOpen: false }]);
   });
 });
 
@@ -106,7 +104,7 @@ describe('during an active command', () => {
 
   beforeAll(async () => {
     site = await createOnlineSite(admin, { assetTypes: ['generator', 'solar'] });
-    await startGenerator(admin, site);
+    await sendCommand(admin, site);
   });
 
   test.each([{ serial: 'DG-2' }, { type: 'solar' }])('refuses the change %j', async (change) => {
@@ -136,12 +134,12 @@ describe('deleteAsset', () => {
   let site;
 
   beforeAll(async () => {
-    site = await createOnlineSite(admin, { fuelPct: 15 });
+    site = await createOnlineSite(admin, { values: { 'DG-1': { run_state: 0, fuel_pct: 15 } } });
     await admin.call('deleteAsset', { assetId: site.assetIds.generator });
   });
 
   test('keeps its alarm, cleared', async () => {
-    expect(await readSiteRecords(admin, 'alarms', site)).toMatchObject([
+    expect(await readSiteCollection(admin, site, 'alarms')).toMatchObject([
       { type: 'low_fuel', assetName: 'Generator 1', isOpen: false },
     ]);
   });

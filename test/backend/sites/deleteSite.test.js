@@ -1,12 +1,14 @@
 import { MINUTE_MS } from '@mastwatch/functions/domain/time';
 import { runScheduledFunction } from '../../../dev/scheduler/scheduledFunctions.js';
+import { createOnlineSite, sendCommand } from '../../support/commandFixtures.js';
 import { createAdmin, createSite } from '../../support/fixtures.js';
 import {
   readStoredDocument,
   setStoredDocument,
   updateStoredDocument,
 } from '../../support/storedDocuments.js';
-import { createOnlineSite, readRecord, readSiteRecords, startGenerator } from './support.js';
+import { readRecord } from '../organisationRecords.js';
+import { readSiteCollection } from '../telemetry/siteDocuments.js';
 
 let admin;
 
@@ -16,7 +18,7 @@ beforeAll(async () => {
 
 test('refuses a site with an active command', async () => {
   const site = await createOnlineSite(admin);
-  await startGenerator(admin, site);
+  await sendCommand(admin, site);
 
   await expect(admin.call('deleteSite', { siteId: site.siteId })).rejects.toMatchObject({
     details: { reason: 'command_active' },
@@ -25,7 +27,7 @@ test('refuses a site with an active command', async () => {
 
 test('deletes a site whose command has timed out before the sweep', async () => {
   const site = await createOnlineSite(admin);
-  const commandId = await startGenerator(admin, site);
+  const commandId = await sendCommand(admin, site);
   await updateStoredDocument(`orgs/${admin.orgId}/commands/${commandId}`, {
     createdAt: new Date(Date.now() - 2 * MINUTE_MS),
   });
@@ -39,11 +41,11 @@ describe('a deleted site', () => {
   let site;
 
   beforeAll(async () => {
-    site = await createOnlineSite(admin, { fuelPct: 15 });
+    site = await createOnlineSite(admin, { values: { 'DG-1': { run_state: 0, fuel_pct: 15 } } });
     const { siteId, gateway } = site;
     await gateway.reportValues({ 'DG-1': { energy_kwh: 100 } });
     await gateway.reportValues({ 'DG-1': { energy_kwh: 100.5 } });
-    const commandId = await startGenerator(admin, site);
+    const commandId = await sendCommand(admin, site);
     await gateway.acknowledgeCommand({ commandId, status: 'failed', error: 'Overcrank' });
     await setStoredDocument(`orgs/${admin.orgId}/siteNotes/note1`, { siteId, text: 'Gate 2' });
     await updateStoredDocument(`orgs/${admin.orgId}/users/${admin.userId}`, {
@@ -56,22 +58,22 @@ describe('a deleted site', () => {
   test.each(['assets', 'readings', 'trends', 'siteNotes'])(
     'loses its %s',
     async (collectionName) => {
-      expect(await readSiteRecords(admin, collectionName, site)).toEqual([]);
+      expect(await readSiteCollection(admin, site, collectionName)).toEqual([]);
     },
   );
 
   test.each(['alarms', 'commands'])('keeps its %s under its last name', async (collectionName) => {
-    expect(await readSiteRecords(admin, collectionName, site)).toMatchObject([
+    expect(await readSiteCollection(admin, site, collectionName)).toMatchObject([
       { siteName: 'Last name', isSiteDeleted: true },
     ]);
   });
 
   test('has no open alarm', async () => {
-    expect(await readSiteRecords(admin, 'alarms', site)).toMatchObject([{ isOpen: false }]);
+    expect(await readSiteCollection(admin, site, 'alarms')).toMatchObject([{ isOpen: false }]);
   });
 
   test('keeps its energy history', async () => {
-    expect(await readSiteRecords(admin, 'energyIntervals', site)).not.toEqual([]);
+    expect(await readSiteCollection(admin, site, 'energyIntervals')).not.toEqual([]);
   });
 
   test('is no longer pinned', async () => {
@@ -119,7 +121,7 @@ describe('an interrupted deletion', () => {
 
     await finishDeletion(siteId);
 
-    expect(await readSiteRecords(admin, 'alarms', { siteId })).toMatchObject([
+    expect(await readSiteCollection(admin, { siteId }, 'alarms')).toMatchObject([
       { siteName: 'Eburru Forest', isSiteDeleted: true },
     ]);
     expect(await readStoredDocument(jobPath)).toBeNull();

@@ -1,12 +1,7 @@
 import { chunk, range } from 'es-toolkit';
+import { createOnlineSite, sendCommand } from '../../support/commandFixtures.js';
 import { createAdmin, createGroup, createMember, createSite } from '../../support/fixtures.js';
-import {
-  createOnlineSite,
-  readAuditEntries,
-  readRecord,
-  readRecords,
-  startGenerator,
-} from './support.js';
+import { readAuditEntries, readRecord, readRecords } from '../organisationRecords.js';
 
 let admin;
 
@@ -136,7 +131,7 @@ describe('deleteGroup', () => {
 
     await admin.call('deleteGroup', { groupId });
 
-    await expect(startGenerator(operator, site)).rejects.toMatchObject({
+    await expect(sendCommand(operator, site)).rejects.toMatchObject({
       code: 'permission-denied',
     });
   });

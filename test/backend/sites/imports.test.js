@@ -1,12 +1,7 @@
 import { range } from 'es-toolkit';
+import { createOnlineSite, sendCommand } from '../../support/commandFixtures.js';
 import { createAdmin, createEquippedSite, createSite } from '../../support/fixtures.js';
-import {
-  createOnlineSite,
-  readAuditEntries,
-  readRecord,
-  readRecords,
-  startGenerator,
-} from './support.js';
+import { readAuditEntries, readRecord, readRecords } from '../organisationRecords.js';
 
 let admin;
 
@@ -99,7 +94,7 @@ describe('importSites', () => {
 
   test('refuses a new gatewayId during an active command', async () => {
     const site = await createOnlineSite(admin);
-    await startGenerator(admin, site);
+    await sendCommand(admin, site);
 
     const rows = [{ code: site.code, gatewayId: 'GW-SPARE' }];
     const { errors } = await admin.call('importSites', { rows });

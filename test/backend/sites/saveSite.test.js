@@ -1,13 +1,8 @@
+import { createOnlineSite, sendCommand } from '../../support/commandFixtures.js';
 import { createAdmin, createGateway, createGroup, createSite } from '../../support/fixtures.js';
 import { readStoredDocument } from '../../support/storedDocuments.js';
-import {
-  createOnlineSite,
-  listOutcomes,
-  readAuditEntries,
-  readRecord,
-  readRecords,
-  startGenerator,
-} from './support.js';
+import { readAuditEntries, readRecord, readRecords } from '../organisationRecords.js';
+import { listOutcomes } from './listOutcomes.js';
 
 let admin;
 
@@ -116,7 +111,7 @@ describe('saveSite', () => {
 
   test('refuses a new gatewayId during an active command', async () => {
     const site = await createOnlineSite(admin);
-    await startGenerator(admin, site);
+    await sendCommand(admin, site);
 
     const save = admin.call('saveSite', { ...site, gatewayId: 'GW-SPARE' });
 

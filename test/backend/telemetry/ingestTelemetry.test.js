@@ -16,34 +16,51 @@ beforeAll(async () => {
 });
 
 describe('200', () => {
-  test('stores the reading, raises the alarm and updates the site', async () => {
-    const site = await createEquippedSite(admin);
-    const assetId = site.assetIds.generator;
-    const ts = Date.now() - MINUTE_MS;
+  describe('a message with low fuel', () => {
+    let site;
+    let assetId;
+    let ts;
+    let response;
 
-    const response = await site.gateway.reportValues(LOW_FUEL, ts);
-
-    expect(response.body).toEqual({ acceptedCount: 1, rejectedPoints: [] });
-    expect((await readSiteDocument(admin, site, 'readings')).points).toEqual({
-      [assetId]: { fuel_pct: { assetId, point: 'fuel_pct', value: 18.5, unit: '%', ts } },
+    beforeAll(async () => {
+      site = await createEquippedSite(admin);
+      assetId = site.assetIds.generator;
+      ts = Date.now() - MINUTE_MS;
+      response = await site.gateway.reportValues(LOW_FUEL, ts);
     });
-    expect(await readAlarms(admin, site)).toMatchObject([
-      {
-        siteName: 'Menengai Ridge',
-        assetId,
-        assetName: 'Generator 1',
-        type: 'low_fuel',
-        severity: 'major',
-        isOpen: true,
-        raisedAt: ts,
-        clearedAt: null,
-        ackBy: null,
-        ackNote: null,
-      },
-    ]);
-    expect(await readSiteDocument(admin, site, 'sites')).toMatchObject({
-      status: 'alarm',
-      alarmCountsByType: { low_fuel: 1 },
+
+    test('is accepted', () => {
+      expect(response.body).toEqual({ acceptedCount: 1, rejectedPoints: [] });
+    });
+
+    test('stores the reading', async () => {
+      expect((await readSiteDocument(admin, site, 'readings')).points).toEqual({
+        [assetId]: { fuel_pct: { assetId, point: 'fuel_pct', value: 18.5, unit: '%', ts } },
+      });
+    });
+
+    test('raises the alarm', async () => {
+      expect(await readAlarms(admin, site)).toMatchObject([
+        {
+          siteName: 'Menengai Ridge',
+          assetId,
+          assetName: 'Generator 1',
+          type: 'low_fuel',
+          severity: 'major',
+          isOpen: true,
+          raisedAt: ts,
+          clearedAt: null,
+          ackBy: null,
+          ackNote: null,
+        },
+      ]);
+    });
+
+    test('updates the site', async () => {
+      expect(await readSiteDocument(admin, site, 'sites')).toMatchObject({
+        status: 'alarm',
+        alarmCountsByType: { low_fuel: 1 },
+      });
     });
   });
 
