@@ -3,6 +3,7 @@ import { ROUTES as alarmRoutes } from '../screens/alarms/routes';
 import { ConnectingScreen } from '../screens/app/ConnectingScreen';
 import { ROUTES as authRoutes } from '../screens/auth/routes';
 import { ROUTES as commandRoutes } from '../screens/commands/routes';
+import { ROUTES as planningRoutes } from '../screens/planning/routes';
 import { ROUTES as settingsRoutes } from '../screens/settings/routes';
 import { ROUTES as siteRoutes } from '../screens/sites/routes';
 import { ROUTES as transferRoutes } from '../screens/transfer/routes';
@@ -18,4 +19,5 @@ export const ROUTES = [
   ...commandRoutes,
   ...settingsRoutes,
   ...transferRoutes,
+  ...planningRoutes,
 ];

@@ -20,7 +20,6 @@ export function Button({
   isBusy = false,
   isDisabled = false,
   isSmall = false,
-  accessibilityLabel = label,
   style,
 }) {
   const colors = useColors();
@@ -35,7 +34,7 @@ export function Button({
       onPress={() => {
         if (!isBusy) onPress();
       }}
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={label}
       buttonColor={colors[KINDS[kind].fill]}
       textColor={colors[KINDS[kind].text]}
       maxFontSizeMultiplier={1.3}

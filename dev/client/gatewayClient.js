@@ -2,7 +2,7 @@ import { getFunctionUrl, postJson } from './http.js';
 
 /** Returns a client for the public gateway protocol. Each call gives {status, headers, body}. */
 export function createGatewayClient({ gatewayId, gatewayKey }) {
-  const post = (functionName, body) =>
+  const postRequest = (functionName, body) =>
     postJson(getFunctionUrl(functionName), body, { bearerToken: gatewayKey });
 
   /** valuesBySerial is {assetSerial: {point: value}}, in the catalog's units. */
@@ -18,10 +18,11 @@ export function createGatewayClient({ gatewayId, gatewayKey }) {
     gatewayId,
     gatewayKey,
     buildMessage,
-    ingestTelemetry: (body) => post('ingestTelemetry', body),
+    ingestTelemetry: (body) => postRequest('ingestTelemetry', body),
     reportValues: (valuesBySerial, timeMs) =>
-      post('ingestTelemetry', buildMessage(valuesBySerial, timeMs)),
-    pollCommands: (timeoutSeconds = 0) => post('pollCommands', { gatewayId, timeoutSeconds }),
-    acknowledgeCommand: (answer) => post('acknowledgeCommand', { gatewayId, ...answer }),
+      postRequest('ingestTelemetry', buildMessage(valuesBySerial, timeMs)),
+    pollCommands: (timeoutSeconds = 0) =>
+      postRequest('pollCommands', { gatewayId, timeoutSeconds }),
+    acknowledgeCommand: (answer) => postRequest('acknowledgeCommand', { gatewayId, ...answer }),
   };
 }

@@ -12,7 +12,7 @@ export async function callFunction(functionName, data = {}, idToken = null) {
   throw Object.assign(new Error(message), { code, details });
 }
 
-async function authenticate(method, { email, password }) {
+async function authenticateUser(method, { email, password }) {
   const url = `${AUTH_URL}/accounts:${method}?key=${API_KEY}`;
   const { body } = await postJson(url, { email, password, returnSecureToken: true });
   if (body.error) throw new Error(`${method} failed for ${email}: ${body.error.message}`);
@@ -27,10 +27,10 @@ async function authenticate(method, { email, password }) {
 
 /** Creates an account and returns its client: {userId, email, password, idToken, call}. */
 export function signUp(credentials) {
-  return authenticate('signUp', credentials);
+  return authenticateUser('signUp', credentials);
 }
 
 /** Returns a client whose ID token has the account's current claims. */
 export function signIn(credentials) {
-  return authenticate('signInWithPassword', credentials);
+  return authenticateUser('signInWithPassword', credentials);
 }

@@ -6,9 +6,9 @@ const MAX_BUFFERED_MESSAGE_COUNT = 100;
 const OPERATION_WINDOW_MS = 10 * SECOND_MS;
 
 /** The time that the equipment's controller takes to respond. */
-export const OPERATION_DELAY_MS = 2 * SECOND_MS;
+const OPERATION_DELAY_MS = 2 * SECOND_MS;
 
-export class GatewayRequestError extends Error {
+class GatewayRequestError extends Error {
   constructor(gatewayId, { status, body }) {
     super(`${gatewayId} got ${status} ${body.error.code}: ${body.error.message}`);
     this.code = body.error.code;

@@ -1,5 +1,5 @@
 import { deleteMatchingDocuments } from '../common/bulkWrites.js';
-import { database, getOrganisationRef } from '../common/database.js';
+import { database, getGatewaysRef, getOrganisationRef } from '../common/database.js';
 import { deleteAuthUser } from './authUsers.js';
 import { accountDeletionsRef, errorReportsRef } from './references.js';
 
@@ -7,7 +7,7 @@ import { accountDeletionsRef, errorReportsRef } from './references.js';
 export async function finishAccountDeletion({ id: userId, orgId }) {
   if (orgId) {
     // Gateways go first, so that no telemetry arrives while the rest is deleted.
-    await deleteMatchingDocuments(database.collection('gateways').where('orgId', '==', orgId));
+    await deleteMatchingDocuments(getGatewaysRef().where('orgId', '==', orgId));
     await database.recursiveDelete(getOrganisationRef(orgId));
   }
   await deleteMatchingDocuments(errorReportsRef.where('userId', '==', userId));

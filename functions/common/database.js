@@ -21,6 +21,10 @@ export function getMembershipRef(userId) {
   return database.collection('memberships').doc(userId);
 }
 
+export function getGatewaysRef() {
+  return database.collection('gateways');
+}
+
 export function getGatewayRef(siteId) {
-  return database.collection('gateways').doc(siteId);
+  return getGatewaysRef().doc(siteId);
 }

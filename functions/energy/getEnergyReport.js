@@ -1,9 +1,9 @@
 import { defineMemberCallable } from '../common/callables.js';
 import {
-  database,
   getCollectionRef,
   getDocumentRef,
   getGatewayRef,
+  getGatewaysRef,
   getOrganisationRef,
 } from '../common/database.js';
 import { readDocument, readDocuments, requireDocument } from '../common/documents.js';
@@ -31,8 +31,7 @@ async function readSiteIds(orgId, scope) {
 
 /** The app knows the names of existing sites; a deleted site's is kept in its gateway document. */
 async function readNamedSiteTotals(selection, plannedRange) {
-  const deletedGatewaysQuery = database
-    .collection('gateways')
+  const deletedGatewaysQuery = getGatewaysRef()
     .where('orgId', '==', selection.orgId)
     .where('isSiteDeleted', '==', true)
     .select('siteName');

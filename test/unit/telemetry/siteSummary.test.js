@@ -131,13 +131,25 @@ describe('backupEndsAt', () => {
   });
 });
 
-test('removing an asset drops its readings, meters, alarms and part in the power source', () => {
-  const site = createSiteModel();
-  site.postValues({ 'DG-1': { run_state: 1, fuel_pct: 15, energy_kwh: 100 } });
+describe('removing an asset', () => {
+  let site;
 
-  site.updateState((state, context) => removeAsset(state, 'DG-1', context), START_MS);
+  beforeEach(() => {
+    site = createSiteModel();
+    site.postValues({ 'DG-1': { run_state: 1, fuel_pct: 15, energy_kwh: 100 } });
 
-  expect(site.state.points).toEqual({});
-  expect(site.state.energyState).toEqual({});
-  expect(site.state.summary).toMatchObject({ status: 'online', powerSource: 'unknown' });
+    site.updateState((state, context) => removeAsset(state, 'DG-1', context), START_MS);
+  });
+
+  test('drops its readings', () => {
+    expect(site.state.points).toEqual({});
+  });
+
+  test('drops its meters', () => {
+    expect(site.state.energyState).toEqual({});
+  });
+
+  test('derives the status and power source without it', () => {
+    expect(site.state.summary).toMatchObject({ status: 'online', powerSource: 'unknown' });
+  });
 });
