@@ -59,6 +59,12 @@ test('Site edit', async ({ page }) => {
   await captureAt(page, 'What stays', 'site-delete');
   await pressControl(page, 'Cancel');
 
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation(null);
+  await pressControl(page, 'Use current location');
+  await captureAt(page, 'Couldn’t find your location', 'site-location-unavailable');
+
+  await page.context().clearPermissions();
   await page.context().grantPermissions([]);
   await pressControl(page, 'Use current location');
   await page.context().setOffline(true);
