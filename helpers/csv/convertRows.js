@@ -6,6 +6,7 @@
  * - defaultText: what the user reads while it has no column.
  * - headerPattern and excludes: see guessColumns.js.
  * - isSiteCode, isIdentifier: the cell is a code, or other text that must be exact.
+ * - ignoresPlaceholders: a text cell such as "n/a" is empty, because it would name another record.
  * - notation: a notation of notations.js; its parser then gets column.getNotatedValue.
  * - parse(text, column): returns row values, or null for text that is refused with hint. Without
  *   it the cell is text.
@@ -18,6 +19,8 @@ import { getCellText } from './parseTable';
 import { replaceForbiddenCharacters } from './siteCodes';
 
 const NO_VALUE_PATTERN = /^([-–—]+|n\/?a|null|nil|tb[cd]|unknown)$/i;
+/** Narrower than NO_VALUE_PATTERN, because "NA" and "Unknown" can be real names. */
+const PLACEHOLDER_PATTERN = /^([-–—]+|n\/a|null|tb[cd])$/i;
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|ERROR|SPILL)!|#+)$/;
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+\d\d$/;
 const TOTALS_ROW_PATTERN = /^(grand |sub-?)?totals?:?( [\d\s.,-]*)?$/i;
@@ -56,9 +59,15 @@ function refuseCell(field, text, explanation) {
   return { reason: `${field.label} “${getExcerpt(text)}” ${explanation}` };
 }
 
+function isEmptyCell(text, field) {
+  if (text === '') return true;
+  if (field.parse) return NO_VALUE_PATTERN.test(text);
+  return Boolean(field.ignoresPlaceholders) && PLACEHOLDER_PATTERN.test(text);
+}
+
 /** Returns {values} or {reason}. An empty cell has no values, so the stored value stays. */
 function convertCell(text, field, column) {
-  if (text === '' || (field.parse && NO_VALUE_PATTERN.test(text))) {
+  if (isEmptyCell(text, field)) {
     return field.isRequired ? { reason: `${field.label} is empty.` } : { values: {} };
   }
   if (SPREADSHEET_ERROR_PATTERN.test(text)) {

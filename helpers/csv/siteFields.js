@@ -33,6 +33,7 @@ export const SITE_IMPORT_FIELDS = [
   {
     key: 'groupName',
     label: 'Group',
+    ignoresPlaceholders: true,
     headerNames: ['group', 'group name', 'site group', 'region', 'cluster', 'zone', 'district'],
     headerPattern: /\b(region|cluster|zone|district) name\b/,
   },
@@ -67,7 +68,15 @@ export const SITE_IMPORT_FIELDS = [
   {
     key: 'addressNote',
     label: 'Address note',
-    headerNames: ['address note', 'address', 'site address', 'street address', 'notes', 'note'],
+    headerNames: [
+      'address note',
+      'address',
+      'site address',
+      'street address',
+      'directions',
+      'notes',
+      'note',
+    ],
   },
   {
     key: 'gatewayId',
