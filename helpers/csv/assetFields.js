@@ -96,7 +96,7 @@ export const ASSET_IMPORT_FIELDS = [
   {
     key: 'commands',
     label: 'Commands',
-    defaultText: 'New assets allow none',
+    defaultText: 'For a list like “Start, Stop, Auto”',
     headerNames: ['commands', 'allowed commands', 'remote commands'],
     parse: parseCommands,
     hint: `List them like “Start, Stop, Auto”, or write “${NO_COMMANDS_TEXT}”.`,

@@ -1,3 +1,4 @@
+import { listActionNames } from '@mastwatch/functions/domain/commands/actions';
 import { delay, groupBy } from 'es-toolkit';
 import { createRowConverter } from './convertRows';
 import { IMPORT_KINDS } from './importKinds';
@@ -7,6 +8,12 @@ const ROWS_PER_SLICE = 500;
 function describeError({ userMessage, firstRowIndex }, table) {
   if (firstRowIndex === undefined) return userMessage;
   return `${userMessage} See line ${table.rows[firstRowIndex].lineNumber}.`;
+}
+
+/** Makes a new asset's entry allow every command of its type. A known asset keeps its own. */
+function addAllCommands(entry) {
+  if (entry.outcome !== 'created') return entry;
+  return { ...entry, input: { ...entry.input, commands: listActionNames(entry.values.type) } };
 }
 
 /**
@@ -35,7 +42,8 @@ export async function planImport({ kind, table, fleet, onProgress, ...options })
       reason ? { row, outcome: 'refused', reason } : { ...plan, row, input: conversion.values },
     );
   }
-  return entries;
+  const addsCommands = options.answers.allowsAllCommands && !('commands' in options.columnIndexes);
+  return addsCommands ? entries.map(addAllCommands) : entries;
 }
 
 /** Returns entries as {created, updated, unchanged, refused}, each in line order. */

@@ -8,7 +8,11 @@ import { readFileText } from '../../helpers/csv/readFileText';
 import { useAction } from '../useAction';
 import { useServices } from '../useServices';
 
-const INITIAL_ANSWERS = { hasHeader: true, replacesForbiddenCharacters: false };
+const INITIAL_ANSWERS = {
+  hasHeader: true,
+  replacesForbiddenCharacters: false,
+  allowsAllCommands: false,
+};
 
 /** Returns an action that lets the user pick a file, then calls onRead with {name, table}. */
 export function useImportFilePicker(kind, onRead) {

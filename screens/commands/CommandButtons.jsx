@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { intersection } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
+import { TextButton } from '../../components/controls/TextButton';
 import { AppText } from '../../components/display/AppText';
 import { Icon } from '../../components/display/Icon';
 import { Column, Row } from '../../components/layout/Stack';
@@ -10,8 +11,9 @@ import { ACTION_ICONS } from '../../helpers/commands/labels';
 import { describeRefusal } from '../../helpers/commands/refusals';
 import { isSuggestedAction } from '../../helpers/commands/suggestedAction';
 import { useCommandAvailability } from '../../hooks/commands/useCommandAvailability';
+import { useIsOffline } from '../../hooks/useConnection';
 import { useIsCompact } from '../../hooks/useIsCompact';
-import { useCanOperate } from '../../hooks/useSession';
+import { useCanOperate, useIsAdmin } from '../../hooks/useSession';
 import { useSitePlant } from '../../hooks/useSiteData';
 
 function RefusalCaption({ reason }) {
@@ -61,11 +63,36 @@ function ActionButtons({ site, asset, actions }) {
   );
 }
 
+function NoCommandsHint({ asset }) {
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
+  const isOffline = useIsOffline();
+  const params = { siteId: asset.siteId, assetId: asset.id };
+  return (
+    <Column gap="xxs">
+      <AppText variant="caption" color="textMuted" align="center">
+        {isAdmin
+          ? 'Remote commands are switched off.'
+          : 'Remote commands are switched off. An Administrator can allow them.'}
+      </AppText>
+      {isAdmin ? (
+        <TextButton
+          label="Allow commands"
+          isDisabled={isOffline}
+          onPress={() => navigation.navigate('AssetEdit', params)}
+        />
+      ) : null}
+    </Column>
+  );
+}
+
 /** A button for each command that asset allows. Nothing for a member who cannot operate site. */
 export function CommandButtons({ site, asset }) {
   const canOperate = useCanOperate(site);
-  const actions = intersection(listActionNames(asset.type), asset.commands);
-  if (!canOperate || actions.length === 0) return null;
+  const supportedActions = listActionNames(asset.type);
+  if (!canOperate || supportedActions.length === 0) return null;
+  const actions = intersection(supportedActions, asset.commands);
+  if (actions.length === 0) return <NoCommandsHint asset={asset} />;
   return <ActionButtons site={site} asset={asset} actions={actions} />;
 }
 

@@ -86,6 +86,16 @@ export function FileQuestions({ draft }) {
           />
         </ListSection>
       ) : null}
+      {draft.kind === 'assets' && !('commands' in draft.columnIndexes) ? (
+        <ListSection>
+          <SwitchRow
+            title="Allow remote commands"
+            subtitle="No column lists them. Switch on to let operators start, stop and unlock the new assets."
+            isOn={answers.allowsAllCommands}
+            onChange={(isOn) => setAnswer('allowsAllCommands', isOn)}
+          />
+        </ListSection>
+      ) : null}
     </>
   );
 }

@@ -44,6 +44,18 @@ describe('sites', () => {
     expect(entry.outcome).toBe('unchanged');
   });
 
+  test.each(['N/A', '-', 'TBC'])('reads %s as no group', async (text) => {
+    const entry = await planSite(`Code,Region\nNK-2,${text}\n`);
+
+    expect(entry.input).toEqual({ code: 'NK-2' });
+  });
+
+  test('keeps NA as a group name', async () => {
+    const entry = await planSite('Code,Region\nNK-2,NA\n');
+
+    expect(entry.input.groupName).toBe('NA');
+  });
+
   test('refuses a repeated code and names its first line', async () => {
     const entries = await planText('sites', 'Sites\n\nCode,Name\nNK-2,A\nnk-2,B\n');
 
@@ -139,5 +151,36 @@ describe('assets', () => {
     const { reason } = await planAsset('Commands', 'Start, Reset');
 
     expect(reason).toContain('Commands “Start, Reset” cannot be read');
+  });
+});
+
+describe('assets with allowsAllCommands', () => {
+  const options = { sites: [SITE], answers: { allowsAllCommands: true } };
+
+  test('sends every command of its type for a new asset', async () => {
+    const [entry] = await planText('assets', 'Site,Serial,Type\nNK-1,A-1,Door\n', options);
+
+    expect(entry.input.commands).toEqual(['unlock', 'lock']);
+  });
+
+  test('sends no commands for a known asset', async () => {
+    const [{ values }] = await planText('assets', 'Site,Serial,Type\nNK-1,A-1,Door\n', {
+      sites: [SITE],
+    });
+
+    const [entry] = await planText('assets', 'Site,Serial,Name\nNK-1,A-1,Gate\n', {
+      ...options,
+      assets: [values],
+    });
+
+    expect(entry.input).toEqual({ siteCode: 'NK-1', serial: 'A-1', name: 'Gate' });
+  });
+
+  test('ignores the answer when a column holds the commands', async () => {
+    const text = 'Site,Serial,Type,Commands\nNK-1,A-1,Door,Lock\n';
+
+    const [entry] = await planText('assets', text, options);
+
+    expect(entry.input.commands).toEqual(['lock']);
   });
 });
