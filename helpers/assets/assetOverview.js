@@ -1,3 +1,4 @@
+import { ASSET_TYPES } from '@mastwatch/functions/domain/assetTypes';
 import { getFuelEstimate } from '@mastwatch/functions/domain/energy/fuelEstimate';
 import { POINTS } from '@mastwatch/functions/domain/points';
 import { getReading } from '@mastwatch/functions/domain/readings';
@@ -137,9 +138,11 @@ export function summarizeAsset(asset, plant) {
   const state = mainPoint.isStale
     ? formatAge(mainPoint.reading.ts, plant.nowMs)
     : describeAssetState(asset, plant)?.label;
+  // An asset imported without a name has its serial as its name.
+  const identifier = asset.name === asset.serial ? ASSET_TYPES[asset.type].label : asset.serial;
   return {
     value: formatQuantity(mainPoint),
-    detail: joinDetails(asset.serial, state),
+    detail: joinDetails(identifier, state),
     isStale: mainPoint.isStale,
   };
 }

@@ -6,6 +6,7 @@ import { useFleetQuery, useSites } from '../../hooks/useFleet';
 import { EnergyTodayCard } from '../energy/EnergyTodayCard';
 import { BatterySites, ShortestBackupCard } from './BatterySites';
 import { EmptyHomeCard } from './EmptyHomeCard';
+import { FirstGatewayNotice } from './FirstGatewayNotice';
 import { HomeFrame } from './HomeFrame';
 import { HomeHeader } from './HomeHeader';
 import { OpenAlarmsCard } from './OpenAlarmsCard';
@@ -19,6 +20,7 @@ function FleetCards({ summary }) {
   const openSiteList = useOpenSiteList();
   return (
     <>
+      <FirstGatewayNotice />
       <ShortestBackupCard sites={summary.batterySites} />
       <OpenAlarmsCard counts={summary.alarmCounts} />
       <ProblemCards summary={summary} />

@@ -33,6 +33,7 @@ function NextSteps() {
 
 /** entries are the preview's. sentEntries replace those that were sent, with the server's outcomes. */
 export function ResultStep({ draft, entries, sentEntries, ...stepProps }) {
+  const navigation = useNavigation();
   const entriesByOutcome = useMemo(
     () =>
       groupEntriesByOutcome([...entries.filter((entry) => !isWritePlan(entry)), ...sentEntries]),
@@ -53,6 +54,8 @@ export function ResultStep({ draft, entries, sentEntries, ...stepProps }) {
               ? 'Share the refused rows, correct them and import that file.'
               : 'No row was refused.'
           }
+          actionLabel={draft.kind === 'sites' && savedCount > 0 ? 'Import assets next' : null}
+          onAction={() => navigation.push('Import', { kind: 'assets' })}
         />
       </EntryList>
     </StepScreen>
