@@ -1,5 +1,5 @@
 import { ACTIONS, listActionNames } from '@mastwatch/functions/domain/commands/actions';
-import { getFreshValue, getReading } from '@mastwatch/functions/domain/readings';
+import { getFreshValue, getReading, listAssets } from '@mastwatch/functions/domain/readings';
 
 function isInEffect(action, asset, plant) {
   const { statePoint, results } = ACTIONS[action];
@@ -15,5 +15,12 @@ export function isSuggestedAction(action, asset, plant) {
       otherAction !== action &&
       ACTIONS[otherAction].statePoint === ACTIONS[action].statePoint &&
       isInEffect(otherAction, asset, plant),
+  );
+}
+
+/** Lists the generators that allow a remote start and whose live state is stopped. */
+export function listStartableGenerators(plant) {
+  return listAssets(plant, 'generator').filter(
+    (asset) => asset.commands.includes('start') && isSuggestedAction('start', asset, plant),
   );
 }

@@ -4,7 +4,12 @@ import { BadgeRow } from '../../components/display/BadgeRow';
 import { Card } from '../../components/layout/Card';
 import { Column, Row } from '../../components/layout/Stack';
 import { listAlarmBadges } from '../../helpers/sites/siteAlarms';
-import { formatPowerDuration, formatPowerSentence } from '../../helpers/sites/sitePower';
+import {
+  formatPowerDuration,
+  formatPowerSentence,
+  isOnBattery,
+} from '../../helpers/sites/sitePower';
+import { StartGeneratorButtons } from '../commands/StartGeneratorButtons';
 import { PowerFlowDiagram } from './PowerFlowDiagram';
 
 /** state is from useSiteState, and flow from buildPowerFlow. */
@@ -28,6 +33,7 @@ export function PowerFlowCard({ site, state, flow }) {
         <BadgeRow badges={badges} />
       </Column>
       <PowerFlowDiagram flow={flow} isLive={state.isLive} />
+      {isOnBattery(site) ? <StartGeneratorButtons site={site} plant={state.plant} /> : null}
     </Card>
   );
 }

@@ -1,4 +1,7 @@
-import { isSuggestedAction } from '../../../helpers/commands/suggestedAction';
+import {
+  isSuggestedAction,
+  listStartableGenerators,
+} from '../../../helpers/commands/suggestedAction';
 
 const GENERATOR = { id: 'a1', type: 'generator' };
 
@@ -19,3 +22,18 @@ test.each([
     expect(actions).toEqual(expectedActions);
   },
 );
+
+test.each([
+  ['is stopped and allows start', { runState: 0, commands: ['start'] }, ['a1']],
+  ['is running', { runState: 1, commands: ['start'] }, []],
+  ['does not allow start', { runState: 0, commands: ['stop'] }, []],
+])('lists the startable generators when the only one %s', (_state, generator, expectedIds) => {
+  const plant = {
+    assets: [{ ...GENERATOR, commands: generator.commands }],
+    points: { a1: { run_state: { value: generator.runState, ts: 0 } } },
+    nowMs: 0,
+    offlineAfterMin: 15,
+  };
+
+  expect(listStartableGenerators(plant).map(({ id }) => id)).toEqual(expectedIds);
+});
