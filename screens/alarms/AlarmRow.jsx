@@ -13,6 +13,7 @@ import {
 import { isAcknowledged } from '../../helpers/alarms/selectAlarms';
 import { formatShortDuration } from '../../helpers/formatTimes';
 import { getRecordSiteName } from '../../helpers/siteNames';
+import { describeSitePower } from '../../helpers/sites/sitePower';
 import { joinDetails } from '../../helpers/text';
 import { useCurrentLevel } from '../../hooks/alarms/useCurrentLevel';
 import { useDataClock } from '../../hooks/useClock';
@@ -21,15 +22,21 @@ import { useIsCompact } from '../../hooks/useIsCompact';
 import { SPACE } from '../../theme/tokens';
 import { AlarmIcon } from './AlarmIcon';
 
-function StatusLine({ icon, text }) {
+function StatusLine({ icon, color = 'online', text }) {
   return (
     <Row gap="xs" align="flex-start">
-      <Icon name={icon} color="online" size={15} style={styles.statusIcon} />
+      <Icon name={icon} color={color} size={15} style={styles.statusIcon} />
       <AppText variant="caption" color="textMuted" style={styles.fill}>
         {text}
       </AppText>
     </Row>
   );
+}
+
+/** Tells the rows of a regional mains failure apart by what powers each site, and for how long. */
+function SitePowerLine({ site, nowMs }) {
+  const { icon, color, label } = describeSitePower(site, nowMs);
+  return <StatusLine icon={icon} color={color} text={label} />;
 }
 
 function AlarmSummary({ alarm, hasSiteName }) {
@@ -38,6 +45,7 @@ function AlarmSummary({ alarm, hasSiteName }) {
   const reading = useCurrentLevel(alarm);
   const ageMs = clock.nowMs - alarm.raisedAt;
   const ageText = ageMs < MINUTE_MS ? 'Just now' : formatShortDuration(ageMs);
+  const hasPowerLine = hasSiteName && site !== null && alarm.isOpen && alarm.type === 'mains_fail';
 
   return (
     <Column gap="xxs" isFlexible>
@@ -69,6 +77,7 @@ function AlarmSummary({ alarm, hasSiteName }) {
           </AppText>
         ) : null}
       </Row>
+      {hasPowerLine ? <SitePowerLine site={site} nowMs={clock.nowMs} /> : null}
       {alarm.isOpen ? null : (
         <StatusLine icon="check-circle-outline" text={describeClearance(alarm, clock)} />
       )}
