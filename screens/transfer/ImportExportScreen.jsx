@@ -52,7 +52,7 @@ function ImportSections({ isDisabled }) {
   );
 }
 
-export function ImportExportScreen() {
+export function ImportExportScreen({ navigation }) {
   const isAdmin = useIsAdmin();
   const isOffline = useIsOffline();
   const isDisabled = !useFleetQuery().hasData || isOffline;
@@ -89,6 +89,12 @@ export function ImportExportScreen() {
           title="Export commands"
           collectionName="commands"
           isDisabled={isDisabled}
+        />
+        <ListRow
+          icon="gas-station-outline"
+          title="Energy and fuel figures"
+          subtitle="Choose a period on the Energy tab, then export it."
+          onPress={() => navigation.navigate('Tabs', { screen: 'Energy' }, { pop: true })}
         />
       </ListSection>
     </Screen>
