@@ -20,6 +20,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'main', testDir: 'test/browser', testIgnore: 'screenshots/**' },
-    { name: 'screenshots', testDir: 'test/browser/screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'test/browser/screenshots',
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
 });

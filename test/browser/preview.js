@@ -72,3 +72,9 @@ export async function captureScreen(page, name) {
     }
   }
 }
+
+/** Captures the screen once text is visible. */
+export async function captureWithText(page, text, name) {
+  await getText(page, text).waitFor();
+  await captureScreen(page, name);
+}

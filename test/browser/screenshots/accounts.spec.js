@@ -9,6 +9,7 @@ import {
 } from '../../support/fixtures.js';
 import {
   captureScreen,
+  captureWithText,
   fillFields,
   getControl,
   getText,
@@ -17,11 +18,6 @@ import {
 } from '../preview.js';
 
 const LONG_NAME = 'Northern Rift regional power and transmission duty engineers';
-
-async function captureWithText(page, text, name) {
-  await expect(getText(page, text)).toBeVisible();
-  await captureScreen(page, name);
-}
 
 async function openSettings(page, user) {
   await openApp(page, { user });
