@@ -43,10 +43,12 @@ export function countUrgentGenerators(rows, organisation) {
   return rows.filter((row) => isRefuellingDue(row, URGENT_DAY_COUNT, organisation)).length;
 }
 
-/** Soonest first. A low tank without an estimate follows those that run dry within the week. */
+/** Soonest first. A low tank counts as due within the week, however little its generator runs. */
 export function sortGenerators(rows, organisation) {
-  const getDayCount = (row) =>
-    row.daysUntilRefuelling ?? (isFuelLow(row, organisation) ? DUE_SOON_DAY_COUNT : Infinity);
+  const getDayCount = (row) => {
+    const dayCount = row.daysUntilRefuelling ?? Infinity;
+    return isFuelLow(row, organisation) ? Math.min(dayCount, DUE_SOON_DAY_COUNT) : dayCount;
+  };
   return sortBy(rows, [getDayCount, (row) => row.fuelPct ?? Infinity]);
 }
 

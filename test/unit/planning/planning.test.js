@@ -74,6 +74,15 @@ test('sorts generators by days left, with a low standby tank at one week', () =>
   expect(ids).toEqual(['soon', 'lowStandby', 'later', 'standby', 'unread']);
 });
 
+test('sorts a low tank with a long estimate before tanks that last over a week', () => {
+  const rows = [
+    { id: 'later', fuelPct: 40, daysUntilRefuelling: 12 },
+    { id: 'low', fuelPct: 10, daysUntilRefuelling: 60 },
+  ];
+
+  expect(sortGenerators(rows, ORGANISATION).map((row) => row.id)).toEqual(['low', 'later']);
+});
+
 test.each([
   [{ fuelPct: 50, daysUntilRefuelling: 7.9 }, true],
   [{ fuelPct: 50, daysUntilRefuelling: 8 }, false],
