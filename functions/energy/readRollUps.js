@@ -1,4 +1,4 @@
-import { groupBy, range, zipObject } from 'es-toolkit';
+import { chunk, groupBy, range, uniq, zipObject } from 'es-toolkit';
 import { FieldPath } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { database } from '../common/database.js';
@@ -6,7 +6,8 @@ import { selectRows } from '../domain/energy/report.js';
 import { getTotals, mergeRows, unpackSeries } from '../domain/energy/series.js';
 import { getShard, getShardRef, getTotalRef, SHARD_COUNT } from './rollUpDocuments.js';
 
-const CONCURRENCY = 16;
+const CONCURRENCY = 8;
+const DOCUMENTS_PER_REQUEST = 16;
 
 function listShardReads(siteIds) {
   if (siteIds === null) {
@@ -19,23 +20,28 @@ function listShardReads(siteIds) {
 }
 
 /**
- * Reads each shard that holds one of siteIds, and lists the results of reduceSites, which takes the
- * shard's [{siteId, seriesByPeriod}]. Reducing shard by shard bounds the memory of a long report.
+ * Reads each shard that holds one of siteIds, and lists the results of reduceSites, which takes one
+ * request's [{siteId, seriesByPeriod}]. Reducing each request bounds the memory of a long report.
  */
 function mapShards({ orgId, siteIds }, periods, reduceSites) {
-  const readShard = async ({ shard, fieldMask }) => {
-    const shardRefs = periods.map((period) => getShardRef(orgId, period, shard));
+  const readShards = async (shardReads) => {
+    const shardRefs = shardReads.flatMap(({ shard }) =>
+      periods.map((period) => getShardRef(orgId, period, shard)),
+    );
+    const fieldMask = uniq(shardReads.flatMap((shardRead) => shardRead.fieldMask));
     const snapshots = await database.getAll(...shardRefs, { fieldMask });
     const sitesById = {};
     snapshots.forEach((snapshot, index) => {
       for (const [siteId, series] of Object.entries(snapshot.get('seriesBySite') ?? {})) {
         sitesById[siteId] ??= { siteId, seriesByPeriod: {} };
-        sitesById[siteId].seriesByPeriod[periods[index]] = unpackSeries(series);
+        sitesById[siteId].seriesByPeriod[periods[index % periods.length]] = unpackSeries(series);
       }
     });
     return reduceSites(Object.values(sitesById));
   };
-  return pMap(listShardReads(siteIds), readShard, { concurrency: CONCURRENCY });
+  const shardsPerRequest = Math.ceil(DOCUMENTS_PER_REQUEST / periods.length);
+  const requests = chunk(listShardReads(siteIds), shardsPerRequest);
+  return pMap(requests, readShards, { concurrency: CONCURRENCY });
 }
 
 /** Sums a list of period → series objects into one. */
