@@ -68,8 +68,8 @@ service cloud.firestore {
 
       match /{collectionName}/{documentId} {
         allow read: if collectionName in [
-          'alarms', 'assets', 'commands', 'energyIntervals', 'fuelEvents', 'groups', 'readings',
-          'siteNotes', 'sites', 'trends'
+          'alarms', 'assets', 'commands', 'deletedSites', 'energyIntervals', 'fuelEvents', 'groups',
+          'readings', 'siteNotes', 'sites', 'trends'
         ] && isMember();
 
         allow read: if collectionName in [

@@ -2,14 +2,11 @@ import { sortBy } from 'es-toolkit';
 import { watchQuery, watchQueryChanges } from '../api/documents';
 import { applySiteChanges, EMPTY_SITE_INDEX, prepareSite } from '../helpers/siteIndex';
 import { createSortKey } from '../helpers/text';
+import { watchChangeFeed } from './changeFeed';
 import { getServerNowMs } from './clockStore';
 import { createMemberStore } from './memberStores';
 
-const OPEN_ALARMS_QUERY = {
-  collectionName: 'alarms',
-  filters: [['isOpen', '==', true]],
-  order: ['raisedAt', 'desc'],
-};
+const OPEN_ALARMS_QUERY = { collectionName: 'alarms', filters: [['isOpen', '==', true]] };
 
 export const useFleetStore = createMemberStore(() => ({
   ...EMPTY_SITE_INDEX,
@@ -23,8 +20,28 @@ export const useFleetStore = createMemberStore(() => ({
   syncedAt: null,
 }));
 
-function prepareSiteChanges(changes) {
-  return new Map([...changes].map(([siteId, site]) => [siteId, site && prepareSite(site)]));
+function getSitesUpdate(changes, previousFleet) {
+  const entries = [...changes].map(([siteId, site]) => [siteId, site && prepareSite(site)]);
+  return applySiteChanges(previousFleet, new Map(entries));
+}
+
+function getDeletedSitesUpdate(tombstones) {
+  const deletions = new Map([...tombstones.keys()].map((siteId) => [siteId, null]));
+  return applySiteChanges(useFleetStore.getState(), deletions);
+}
+
+function getGroupsUpdate(groups) {
+  return { groups: sortBy(groups, [({ name }) => createSortKey(name)]) };
+}
+
+function compareNewestFirst(left, right) {
+  return right.raisedAt - left.raisedAt || (left.id < right.id ? 1 : -1);
+}
+
+function getAlarmsUpdate(changes, previousFleet) {
+  const unchangedAlarms = previousFleet.openAlarms.filter(({ id }) => !changes.has(id));
+  const changedAlarms = [...changes.values()].filter((alarm) => alarm?.isOpen);
+  return { openAlarms: [...changedAlarms, ...unchangedAlarms].sort(compareNewestFirst) };
 }
 
 /** Overlays live statuses, a Map from siteId to status, on the sites' stored ones. */
@@ -53,8 +70,8 @@ function markFleetInterrupted() {
 
 /** Listens to the organisation's sites, groups and open alarms. Returns the unsubscribe function. */
 export function watchFleet(orgId, onError) {
-  const unsyncedNames = new Set(['sites', 'groups', 'openAlarms']);
-  let hasServerSites = false;
+  const unsyncedNames = new Set(['sites', 'deletedSites', 'groups', 'openAlarms']);
+  const receivedNames = new Set();
 
   function createListener(name, getUpdate) {
     const onInterrupted = () => {
@@ -67,7 +84,12 @@ export function watchFleet(orgId, onError) {
         unsyncedNames.delete(name);
         const hasBecomeLive = unsyncedNames.size === 0 && !useFleetStore.getState().isLive;
         const syncState = hasBecomeLive ? { isLoaded: true, isLive: true, syncedAt: null } : {};
-        useFleetStore.setState({ ...getUpdate(data), ...syncState });
+        // The first snapshot lists every document, so it replaces the cached ones.
+        const previous = receivedNames.has(name)
+          ? useFleetStore.getState()
+          : useFleetStore.getInitialState();
+        receivedNames.add(name);
+        useFleetStore.setState({ ...getUpdate(data, previous), ...syncState });
       },
       onError: (error) => {
         onInterrupted();
@@ -76,22 +98,15 @@ export function watchFleet(orgId, onError) {
     };
   }
 
-  function getSitesUpdate(changes) {
-    // The first snapshot lists every site, so it replaces the cached ones.
-    const index = hasServerSites ? useFleetStore.getState() : EMPTY_SITE_INDEX;
-    hasServerSites = true;
-    return applySiteChanges(index, prepareSiteChanges(changes));
-  }
-
-  const getGroupsUpdate = (groups) => ({
-    groups: sortBy(groups, [({ name }) => createSortKey(name)]),
-  });
-  const getAlarmsUpdate = (openAlarms) => ({ openAlarms });
-
   const unsubscribes = [
-    watchQueryChanges(orgId, { collectionName: 'sites' }, createListener('sites', getSitesUpdate)),
+    watchChangeFeed(orgId, { collectionName: 'sites' }, createListener('sites', getSitesUpdate)),
+    watchQueryChanges(
+      orgId,
+      { collectionName: 'deletedSites' },
+      createListener('deletedSites', getDeletedSitesUpdate),
+    ),
     watchQuery(orgId, { collectionName: 'groups' }, createListener('groups', getGroupsUpdate)),
-    watchQuery(orgId, OPEN_ALARMS_QUERY, createListener('openAlarms', getAlarmsUpdate)),
+    watchChangeFeed(orgId, OPEN_ALARMS_QUERY, createListener('openAlarms', getAlarmsUpdate)),
   ];
   return () => {
     unsubscribes.forEach((unsubscribe) => unsubscribe());

@@ -15,7 +15,7 @@ import { LOADING_ENTRY } from './siteResource';
 import { assetsResource, readingsResource } from './siteResources';
 
 const SAVE_INTERVAL_MS = 2000;
-const OMITTED_FIELDS = [...DERIVED_SITE_FIELDS, 'orgId'];
+const OMITTED_FIELDS = [...DERIVED_SITE_FIELDS, 'orgId', 'updatedAt'];
 
 /** Orders saves and clears, so that a save in progress cannot outlast a sign-out. */
 const mutex = new Mutex();

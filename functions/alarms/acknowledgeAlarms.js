@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import { writeAuditEntry } from '../common/audit.js';
 import { defineMemberCallable } from '../common/callables.js';
 import { database, getDocumentRef } from '../common/database.js';
-import { encodeDocument, requireDocumentsById } from '../common/documents.js';
+import { encodeTrackedDocument, requireDocumentsById } from '../common/documents.js';
 import { createPermissionError } from '../common/errors.js';
 import { clearAlarms } from '../domain/alarms/alarmState.js';
 import { ALARM_TYPES } from '../domain/alarms/alarmTypes.js';
@@ -66,7 +66,7 @@ export const acknowledgeAlarms = defineMemberCallable(
       for (const siteState of await readClearableSiteStates(transaction, orgId, alarms)) {
         writeClearance(transaction, siteState, { alarmIds, nowMs });
       }
-      const acknowledgement = encodeDocument({
+      const acknowledgement = encodeTrackedDocument({
         ackBy: member.id,
         ackByName: member.displayName,
         ackNote: note || null,

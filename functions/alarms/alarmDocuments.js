@@ -1,5 +1,5 @@
 import { getDocumentRef } from '../common/database.js';
-import { encodeDocument } from '../common/documents.js';
+import { encodeTrackedDocument } from '../common/documents.js';
 import { listAlarmChanges } from '../domain/alarms/alarmState.js';
 
 const UNACKNOWLEDGED_FIELDS = { ackBy: null, ackByName: null, ackNote: null, acknowledgedAt: null };
@@ -34,10 +34,10 @@ export function writeAlarmChanges(writer, gateway, loadedAlarmState, alarmState)
   for (const { alarm, isNew, isEscalated } of listAlarmChanges(loadedAlarmState, alarmState)) {
     const alarmRef = getDocumentRef(gateway.orgId, 'alarms', getAlarmId(gateway.siteId, alarm));
     if (isNew) {
-      writer.set(alarmRef, encodeDocument(createAlarmDocument(gateway, alarm)));
+      writer.set(alarmRef, encodeTrackedDocument(createAlarmDocument(gateway, alarm)));
     } else {
       const fields = { ...getLifecycleFields(alarm), ...(isEscalated && UNACKNOWLEDGED_FIELDS) };
-      writer.update(alarmRef, encodeDocument(fields));
+      writer.update(alarmRef, encodeTrackedDocument(fields));
     }
   }
 }

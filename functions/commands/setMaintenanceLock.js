@@ -1,7 +1,7 @@
 import { writeAuditEntry } from '../common/audit.js';
 import { defineMemberCallable } from '../common/callables.js';
 import { database, getDocumentRef, getGatewayRef } from '../common/database.js';
-import { encodeDocument, requireDocument } from '../common/documents.js';
+import { encodeTrackedDocument, requireDocument } from '../common/documents.js';
 import { createPermissionError } from '../common/errors.js';
 import { canLiftMaintenanceLock } from '../domain/commands/availability.js';
 import { applyMaintenanceLock } from '../domain/commands/status.js';
@@ -47,7 +47,7 @@ export const setMaintenanceLock = defineMemberCallable(
           ? null
           : { reason, userId: member.id, userName: member.displayName, lockedAt: nowMs };
       if (maintenanceLock) await cancelQueuedCommands(transaction, siteId);
-      transaction.update(siteRef, encodeDocument({ maintenanceLock }));
+      transaction.update(siteRef, encodeTrackedDocument({ maintenanceLock }));
       writeAuditEntry(transaction, {
         member,
         action: 'setMaintenanceLock',

@@ -3,7 +3,7 @@
  * named "ts" or "start" or ends in "At".
  */
 import { compact, isPlainObject, mapValues, uniq } from 'es-toolkit';
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { decodeTimestamps } from '../domain/timestamps.js';
 import { getDocumentRef } from './database.js';
 import { createNotFoundError } from './errors.js';
@@ -21,6 +21,11 @@ function encodeValue(value, fieldName) {
 /** Converts data for a Firestore write. */
 export function encodeDocument(data) {
   return mapValues(data, encodeValue);
+}
+
+/** Like encodeDocument, and sets updatedAt. A phone misses a site or alarm write without it. */
+export function encodeTrackedDocument(data) {
+  return { ...encodeDocument(data), updatedAt: FieldValue.serverTimestamp() };
 }
 
 /** Returns the data and id of snapshot, or null when the document does not exist. */

@@ -1,14 +1,23 @@
 import { writeAuditEntry } from '../common/audit.js';
 import { defineMemberCallable } from '../common/callables.js';
 import { getDocumentRef, getGatewayRef } from '../common/database.js';
-import { requireDocument } from '../common/documents.js';
+import { encodeDocument, requireDocument } from '../common/documents.js';
 import { deleteSiteSchema } from '../domain/schemas/site.js';
+import { DAY_MS } from '../domain/time.js';
 import { readSiteState, writeSiteRemoval } from '../telemetry/siteState.js';
 import { requireNoActiveCommand } from './commandGuard.js';
 import { deleteWithJob, DELETION_TIMEOUT_SECONDS } from './deletionJobs.js';
 import { readGroupNames } from './groupRecords.js';
 import { getSiteAuditValues, SITE_KEYS } from './siteRecords.js';
 import { writeUniqueKey } from './uniqueKeys.js';
+
+const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
+
+/** A phone that listens only to recently updated sites learns of the deletion from this. */
+function writeTombstone(transaction, { orgId, siteId, nowMs }) {
+  const tombstone = encodeDocument({ expiresAt: nowMs + TOMBSTONE_RETENTION_MS });
+  transaction.set(getDocumentRef(orgId, 'deletedSites', siteId), tombstone);
+}
 
 export const deleteSite = defineMemberCallable(
   { roles: ['admin'], schema: deleteSiteSchema, timeoutSeconds: DELETION_TIMEOUT_SECONDS },
@@ -22,6 +31,7 @@ export const deleteSite = defineMemberCallable(
       const groupNames = await readGroupNames(transaction, { orgId, sites: [site] });
 
       writeSiteRemoval(transaction, siteState, { nowMs });
+      writeTombstone(transaction, { orgId, siteId, nowMs });
       for (const assetId of Object.keys(gateway.assets)) {
         transaction.delete(getDocumentRef(orgId, 'assets', assetId));
       }

@@ -1,7 +1,7 @@
 import { writeAuditEntry } from '../common/audit.js';
 import { defineMemberCallable } from '../common/callables.js';
 import { database, getDocumentRef, getGatewayRef } from '../common/database.js';
-import { encodeDocument, requireDocumentsById } from '../common/documents.js';
+import { encodeTrackedDocument, requireDocumentsById } from '../common/documents.js';
 import { generateGatewayKey } from '../common/gatewayKeys.js';
 import { issueGatewayKeysSchema } from '../domain/schemas/site.js';
 import { describeRecords } from './auditTargets.js';
@@ -11,7 +11,7 @@ function writeGatewayKey(transaction, { site, nowMs }) {
   transaction.update(getGatewayRef(site.id), { keyHash });
   transaction.update(
     getDocumentRef(site.orgId, 'sites', site.id),
-    encodeDocument({ gatewayKeyIssuedAt: nowMs }),
+    encodeTrackedDocument({ gatewayKeyIssuedAt: nowMs }),
   );
   return { siteId: site.id, gatewayKey };
 }

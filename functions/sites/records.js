@@ -1,6 +1,6 @@
 /** A record is a group, site or asset: a document whose version rises with each edit. */
 import { getCollectionRef, getDocumentRef } from '../common/database.js';
-import { encodeDocument, requireDocument } from '../common/documents.js';
+import { encodeTrackedDocument, requireDocument } from '../common/documents.js';
 import { createPreconditionError } from '../common/errors.js';
 
 /** Returns the record that a save edits, or null when id is null and the save creates one. */
@@ -23,16 +23,16 @@ export async function readEditedRecord(
 export function createRecord(transaction, { orgId, collectionName, values, nowMs }) {
   const documentRef = getCollectionRef(orgId, collectionName).doc();
   const record = { ...values, id: documentRef.id, orgId, version: 1, createdAt: nowMs };
-  transaction.create(documentRef, encodeDocument(record));
+  transaction.create(documentRef, encodeTrackedDocument(record));
   return record.id;
 }
 
 /** Writes values to a record that transaction has read, as its next version. */
 export function updateRecord(transaction, { collectionName, record, values }) {
-  transaction.update(getDocumentRef(record.orgId, collectionName, record.id), {
-    ...values,
-    version: record.version + 1,
-  });
+  transaction.update(
+    getDocumentRef(record.orgId, collectionName, record.id),
+    encodeTrackedDocument({ ...values, version: record.version + 1 }),
+  );
 }
 
 /** Creates a record, or updates existing. Returns its id. */

@@ -5,7 +5,7 @@
 import { isEqual, omit } from 'es-toolkit';
 import { writeAlarmChanges } from '../alarms/alarmDocuments.js';
 import { database, getDocumentRef, getGatewayRef, getOrganisationRef } from '../common/database.js';
-import { decodeSnapshot, encodeDocument } from '../common/documents.js';
+import { decodeSnapshot, encodeTrackedDocument } from '../common/documents.js';
 import { clearAlarms } from '../domain/alarms/alarmState.js';
 import { removeAsset } from '../domain/telemetry/monitoringState.js';
 import { getSiteSummary } from '../domain/telemetry/siteSummary.js';
@@ -69,7 +69,7 @@ export function writeSiteState(writer, siteState, { state, nowMs }) {
   else writer.create(readingsRef, readings);
   writeAlarmChanges(writer, gateway, siteState.state.alarms, state.alarms);
   if (!isEqual(summary, siteState.state.summary)) {
-    writer.update(getDocumentRef(orgId, 'sites', siteId), encodeDocument(summary));
+    writer.update(getDocumentRef(orgId, 'sites', siteId), encodeTrackedDocument(summary));
   }
 }
 

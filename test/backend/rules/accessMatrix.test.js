@@ -23,6 +23,7 @@ const ALLOWED_ACTORS = {
   [`${ORG_PATH}/assets/sample`]: MEMBERS_READ,
   [`${ORG_PATH}/commands/sample`]: MEMBERS_READ,
   [`${ORG_PATH}/energyIntervals/sample`]: MEMBERS_READ,
+  [`${ORG_PATH}/deletedSites/sample`]: MEMBERS_READ,
   [`${ORG_PATH}/fuelEvents/sample`]: MEMBERS_READ,
   [`${ORG_PATH}/groups/sample`]: MEMBERS_READ,
   [`${ORG_PATH}/readings/sample`]: MEMBERS_READ,

@@ -99,7 +99,9 @@ beforeEach(async () => {
   await deliverDocument('memberships/user', { orgId: 'org' });
   await deliverDocument('org/users/user', { id: 'user', role: 'operator' });
   await deliverDocument('org', { id: 'org', offlineAfterMin: 15 });
-  watchQueryChanges.mock.lastCall[2].onData(new Map([[SITE.id, SITE]]));
+  for (const [, { collectionName }, listener] of watchQueryChanges.mock.calls.slice(-3)) {
+    listener.onData(collectionName === 'sites' ? new Map([[SITE.id, SITE]]) : new Map());
+  }
   watchQuery.mock.calls.forEach(([, , listener]) => listener.onData([]));
 });
 
