@@ -1,7 +1,6 @@
 /** npm test [-- <layer…> <runner argument…>]: every layer, or the named ones. */
 import { SECOND_MS } from '@mastwatch/functions/domain/time';
-import { once, partition, takeWhile } from 'es-toolkit';
-import pMap from 'p-map';
+import { once, takeWhile } from 'es-toolkit';
 import { EMULATOR_PORTS, METRO_PORT } from '../emulatorConfig.js';
 import { startEmulators } from '../processes/emulators.js';
 import { startPreview } from '../processes/metro.js';
@@ -22,7 +21,6 @@ function defineJestLayer(name, services = []) {
   return { name, services, command: 'node_modules/.bin/jest', args };
 }
 
-/** In running order. indexes is last, because it checks the queries of the layers before it. */
 const LAYERS = [
   { name: 'lint', services: [], command: 'npm', args: ['run', '--silent', 'lint'] },
   defineJestLayer('unit'),
@@ -39,6 +37,21 @@ const LAYERS = [
   defineJestLayer('indexes', [EMULATORS]),
 ];
 
+/**
+ * The layers that each layer waits for, so that two run at a time. backend has the emulators to
+ * itself, because it runs the sweeps; indexes checks the queries of the layers before it.
+ */
+const PREDECESSORS = {
+  lint: [],
+  unit: ['lint'],
+  bundles: ['lint', 'unit'],
+  backend: [],
+  ios: ['backend'],
+  android: ['backend', 'bundles'],
+  browser: ['backend', 'ios'],
+  indexes: ['backend', 'ios', 'android', 'browser'],
+};
+
 function parseArguments(args) {
   if (args.length === 0) return { layers: LAYERS, runnerArgs: [] };
   const layerNames = LAYERS.map(({ name }) => name);
@@ -52,33 +65,22 @@ function parseArguments(args) {
   };
 }
 
-/** With isBuffered, the layer's output is printed in one block when it ends. */
-async function runLayer({ name, services, command, args }, { runnerArgs, isBuffered }) {
+async function runLayer({ name, services, command, args }, { runnerArgs, predecessorRuns }) {
+  await Promise.all(predecessorRuns);
   const startMs = Date.now();
-  const outputLines = [];
-  const onLine = isBuffered ? (line) => outputLines.push(line) : console.log;
-  onLine(`\n=== ${name} ===`);
+  const onLine = (line) => console.log(`[${name}] ${line}`);
   for (const service of services) await service.start();
   const hasPassed = await runProcess({ command, args: [...args, ...runnerArgs], onLine });
-  if (isBuffered) console.log([...outputLines, `=== end of ${name} ===\n`].join('\n'));
   return { name, hasPassed, seconds: Math.round((Date.now() - startMs) / SECOND_MS) };
 }
 
-/**
- * The layers that share the emulators run one at a time and keep about one core busy. The others
- * run beside them, also one at a time.
- */
-async function runLayers(layers, runnerArgs) {
-  const [emulatorLayers, otherLayers] = partition(layers, ({ services }) =>
-    services.includes(EMULATORS),
-  );
-  const runInSequence = (sequence, isBuffered) =>
-    pMap(sequence, (layer) => runLayer(layer, { runnerArgs, isBuffered }), { concurrency: 1 });
-  const results = await Promise.all([
-    runInSequence(otherLayers, emulatorLayers.length > 0),
-    runInSequence(emulatorLayers, false),
-  ]);
-  return results.flat();
+function runLayers(layers, runnerArgs) {
+  const runsByName = new Map();
+  for (const layer of layers) {
+    const predecessorRuns = PREDECESSORS[layer.name].map((name) => runsByName.get(name));
+    runsByName.set(layer.name, runLayer(layer, { runnerArgs, predecessorRuns }));
+  }
+  return Promise.all(runsByName.values());
 }
 
 function printSummary(results) {
