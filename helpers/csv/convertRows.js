@@ -39,7 +39,7 @@ function listColumnTexts(table, fields, columnIndexes) {
  * Examines the matched columns. Returns {notations, forbiddenCodes}: interpretTexts' result for
  * each notation in use, and the site codes that hold forbidden characters.
  */
-export function analyseColumns(table, fields, columnIndexes) {
+export function analyzeColumns(table, fields, columnIndexes) {
   const matchedFields = listMatchedFields(fields, columnIndexes);
   const notatedFields = matchedFields.filter((field) => field.notation);
   const codeFields = matchedFields.filter((field) => field.isSiteCode);

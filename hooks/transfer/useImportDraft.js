@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { analyseColumns } from '../../helpers/csv/convertRows';
+import { analyzeColumns } from '../../helpers/csv/convertRows';
 import { CsvFileError } from '../../helpers/csv/CsvFileError';
 import { guessColumns, setColumnIndex } from '../../helpers/csv/guessColumns';
 import { IMPORT_KINDS } from '../../helpers/csv/importKinds';
@@ -48,7 +48,7 @@ export function useImportDraft(kind, parsedTable) {
     [parsedTable, hasHeader],
   );
   const analysis = useMemo(
-    () => analyseColumns(table, fields, columnIndexes),
+    () => analyzeColumns(table, fields, columnIndexes),
     [table, fields, columnIndexes],
   );
 

@@ -6,6 +6,7 @@ import {
   choosePickerOption,
   fillFields,
   openTab,
+  openSite,
   pressControl,
   renderApp,
   restartApp,
@@ -20,10 +21,6 @@ function findButton(name) {
 
 function findSiteRow(name) {
   return screen.findByLabelText(new RegExp(`^${name},`));
-}
-
-function openSite(user, { siteId }) {
-  return renderApp({ user, url: `${SITE_LIST_URL}/${siteId}` });
 }
 
 function buildFuelValues(fuelPct) {

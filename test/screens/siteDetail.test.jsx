@@ -4,17 +4,13 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { PowerFlowLink } from '../../screens/sites/PowerFlowLink';
 import { createOnlineSite, takeSiteOffline } from '../support/commandFixtures';
 import { createAdmin, createMember, createSite } from '../support/fixtures';
-import { fillFields, pressControl, renderApp } from '../support/phone/app';
+import { fillFields, openSite, pressControl } from '../support/phone/app';
 import { readStoredCollection, setStoredDocument } from '../support/storedDocuments';
 
 const RUNNING_GENERATOR = { 'DG-1': { run_state: 1, power_kw: 5.2, fuel_pct: 60 } };
 
 function waitUntilSheetCloses() {
   return waitFor(() => expect(screen.queryByLabelText('Dismiss')).not.toBeOnTheScreen());
-}
-
-function openSite(user, { siteId }, tab = 'live') {
-  return renderApp({ user, url: `mastwatch://sites/${siteId}?tab=${tab}` });
 }
 
 describe('Site detail', () => {

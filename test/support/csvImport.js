@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { analyseColumns } from '../../helpers/csv/convertRows';
+import { analyzeColumns } from '../../helpers/csv/convertRows';
 import { guessColumns } from '../../helpers/csv/guessColumns';
 import { IMPORT_KINDS } from '../../helpers/csv/importKinds';
 import { parseTable } from '../../helpers/csv/parseTable';
@@ -10,7 +10,7 @@ export function analyseText(kind, text) {
   const { fields } = IMPORT_KINDS[kind];
   const table = parseTable(text, fields);
   const columnIndexes = guessColumns(table.headers, fields);
-  return { kind, table, columnIndexes, ...analyseColumns(table, fields, columnIndexes) };
+  return { kind, table, columnIndexes, ...analyzeColumns(table, fields, columnIndexes) };
 }
 
 /** Returns the preview's entries for text. */

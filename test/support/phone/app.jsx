@@ -13,6 +13,11 @@ export async function renderApp({ user, url = null, services = createFakeService
   return services;
 }
 
+/** Starts the app on a tab of a site's detail screen. */
+export function openSite(user, { siteId }, tab = 'live') {
+  return renderApp({ user, url: `mastwatch://sites/${siteId}?tab=${tab}` });
+}
+
 /** Sends the app to the background, ends it, and starts it again on the same phone. */
 export async function restartApp(services, { url } = {}) {
   services.appState.setValue(false);
