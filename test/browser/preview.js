@@ -1,8 +1,11 @@
 /** Drives the browser preview as a user would. */
+import { expect } from '@playwright/test';
 import { noop } from 'es-toolkit';
 
 const SCREENSHOT_DIRECTORY = 'output/screenshots';
 const ANIMATION_SETTLE_MS = 300;
+const THEME_CHANGE_TIMEOUT_MS = 3000;
+const LIGHT_BACKGROUND_SELECTOR = '[style*="background-color: rgb(247, 243, 239)"]';
 
 /** The last entry is the default viewport, so a test continues in it. */
 const PHONES = [
@@ -48,11 +51,18 @@ export async function openApp(page, { user, path = '/' } = {}) {
   await pressControl(page, 'Sign in');
 }
 
-/** The page learns of a new colour scheme or size in one frame, and draws it in the next. */
-function waitForRedraw(page) {
-  return page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-  );
+/** The preview can miss a media query change, so the change repeats until the theme follows. */
+async function setColorScheme(page, colorScheme) {
+  const isLight = colorScheme === 'light';
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: isLight ? 'dark' : 'light' });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.emulateMedia({ colorScheme });
+    await page
+      .locator(LIGHT_BACKGROUND_SELECTOR)
+      .first()
+      .waitFor({ state: isLight ? 'attached' : 'detached', timeout: THEME_CHANGE_TIMEOUT_MS });
+  }).toPass({ timeout: 10 * THEME_CHANGE_TIMEOUT_MS });
 }
 
 /** Saves the screen as <name>-<width>-<scheme>.png for both phone sizes, in light and dark. */
@@ -63,8 +73,7 @@ export async function captureScreen(page, name) {
     await page.setViewportSize(viewport);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     for (const colorScheme of ['light', 'dark']) {
-      await page.emulateMedia({ colorScheme });
-      await waitForRedraw(page);
+      await setColorScheme(page, colorScheme);
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
       await page.screenshot({
         path: `${SCREENSHOT_DIRECTORY}/${name}-${viewport.width}-${colorScheme}.png`,
