@@ -15,7 +15,7 @@ export function installGlobalErrorHandler(reportError) {
     defaultHandler(error, isFatal);
   });
   // React Native tracks rejections only in development builds.
-  HermesInternal.enablePromiseRejectionTracker({
+  HermesInternal?.enablePromiseRejectionTracker({
     allRejections: true,
     onUnhandled: (_id, error) => {
       console.error('unhandled promise rejection:', error);

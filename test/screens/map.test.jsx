@@ -1,11 +1,13 @@
 import '../support/phone/mockGoogleMaps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 import { Text } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { GoogleMapView } from '../../services/GoogleMapView';
 import { MAP_STYLES } from '../../theme/mapStyles';
 import { createAdmin, createEquippedSite, createSite } from '../support/fixtures';
 import { openTab, pressControl, renderApp } from '../support/phone/app';
+import { createFakeServices } from '../support/phone/fakeServices';
 
 const SYDNEY = { lat: -33.8703, lng: 151.2101 };
 const MAP_LOAD_TIMEOUT_MS = 15_000;
@@ -47,6 +49,20 @@ describe('Map tab', () => {
     await pressControl('1 site without coordinates');
 
     expect(await screen.findByText('Unsurveyed')).toBeOnTheScreen();
+  });
+
+  test('shows the recovery screen and reports the error when the map view throws', async () => {
+    const error = new Error('map view failed');
+    const services = createFakeServices();
+    services.MapView = () => {
+      throw error;
+    };
+    jest.spyOn(console, 'error').mockImplementationOnce(noop);
+
+    await renderApp({ user, services, url: 'mastwatch://map' });
+
+    expect(await screen.findByText('Mastwatch hit a problem')).toBeOnTheScreen();
+    expect(services.reportError).toHaveBeenCalledWith(error, { source: 'render' });
   });
 
   test('replaces a map whose tiles never load with a list of the sites', async () => {
