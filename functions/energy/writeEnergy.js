@@ -1,7 +1,7 @@
 import { keyBy, mapValues } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { getDocumentRef } from '../common/database.js';
-import { encodeDocument } from '../common/documents.js';
+import { encodeDocument, encodeTrackedDocument } from '../common/documents.js';
 import { spreadOverDays } from '../domain/energy/intervals.js';
 
 function createIncrements({ start, source, ...figures }) {
@@ -15,7 +15,7 @@ function getFuelEventId({ assetId, type, startedAt }) {
 /** Writes one energyIntervals document. Its updatedAt marks it for the next roll-up. */
 export function writeSiteDay(writer, siteDay, setOptions = {}) {
   const id = `${siteDay.siteId}_${siteDay.date}`;
-  const data = encodeDocument({ ...siteDay, id, updatedAt: FieldValue.serverTimestamp() });
+  const data = encodeTrackedDocument({ ...siteDay, id });
   writer.set(getDocumentRef(siteDay.orgId, 'energyIntervals', id), data, setOptions);
 }
 
