@@ -4,7 +4,8 @@
  */
 import { isEqual, omit } from 'es-toolkit';
 import { writeAlarmChanges } from '../alarms/alarmDocuments.js';
-import { database, getDocumentRef, getGatewayRef, getOrganisationRef } from '../common/database.js';
+import { batchedReader } from '../common/batchedReader.js';
+import { getDocumentRef, getGatewayRef, getOrganisationRef } from '../common/database.js';
 import { decodeSnapshot, encodeTrackedDocument } from '../common/documents.js';
 import { clearAlarms } from '../domain/alarms/alarmState.js';
 import { removeAsset } from '../domain/telemetry/monitoringState.js';
@@ -37,7 +38,10 @@ export async function readSiteState(transaction, site) {
 
 /** Reads a siteState with one request and no locks. */
 export async function readUnlockedSiteState(site) {
-  const snapshots = await database.getAll(...listSiteRefs(site), getOrganisationRef(site.orgId));
+  const snapshots = await batchedReader.getAll(
+    ...listSiteRefs(site),
+    getOrganisationRef(site.orgId),
+  );
   return createSiteState(site, snapshots);
 }
 

@@ -1,4 +1,5 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
+import { batchedReader } from '../common/batchedReader.js';
 import { database, getGatewayRef } from '../common/database.js';
 import { readDocument } from '../common/documents.js';
 import {
@@ -90,7 +91,11 @@ async function writeMessages({ reader, writer }, siteState, { messages, nowMs })
 /** Commits on condition that siteState is still current. Returns null when it is not. */
 async function storeOptimistically(siteState, request) {
   const batch = database.batch();
-  const response = await writeMessages({ reader: database, writer: batch }, siteState, request);
+  const response = await writeMessages(
+    { reader: batchedReader, writer: batch },
+    siteState,
+    request,
+  );
   try {
     await batch.commit();
     return response;
