@@ -5,6 +5,7 @@
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { getDocumentRef, getGatewayRef } from '../common/database.js';
 import { encodeDocument, readDocument } from '../common/documents.js';
+import { markGatewayChanged } from '../common/gatewayChanges.js';
 import { applyDeadline, isCommandActive } from '../domain/commands/status.js';
 
 export function getCommandRef(orgId, commandId) {
@@ -31,10 +32,11 @@ function writePointer(transaction, { siteId, assetId }, value) {
   transaction.update(getGatewayRef(siteId), new FieldPath('activeCommandIds', assetId), value);
 }
 
-/** Stores command and locks its asset. The write to the gateway document wakes a held poll. */
+/** Stores command, locks its asset and notifies the site's held poll. */
 export function writeNewCommand(transaction, command) {
   transaction.create(getCommandRef(command.orgId, command.id), encodeDocument(command));
   writePointer(transaction, command, command.id);
+  markGatewayChanged(transaction, command.siteId);
 }
 
 /**

@@ -1,12 +1,14 @@
+import { LRUCache } from 'lru-cache';
 import { database, getGatewayRef } from '../common/database.js';
 import { readDocument } from '../common/documents.js';
 import { defineGatewayEndpoint, parseBody } from '../common/gatewayEndpoints.js';
 import { applyDelivery, isCommandQueued } from '../domain/commands/status.js';
 import { MAX_POLL_TIMEOUT_SECONDS, pollCommandsSchema } from '../domain/schemas/command.js';
-import { SECOND_MS } from '../domain/time.js';
+import { getComparisonKey } from '../domain/text.js';
+import { HOUR_MS, SECOND_MS } from '../domain/time.js';
 import { readUnfinishedCommands, writeCommandTransition } from './activeCommands.js';
 import { verifyGateway } from './verifyGateway.js';
-import { watchDocument } from './watchDocument.js';
+import { watchGatewayChanges } from './watchGatewayChanges.js';
 
 /** A held request keeps its instance billed, so each instance holds the platform's maximum. */
 const RUNTIME_OPTIONS = {
@@ -16,10 +18,14 @@ const RUNTIME_OPTIONS = {
   timeoutSeconds: MAX_POLL_TIMEOUT_SECONDS + 20,
 };
 
+/** Bounds the effect of a gateway change that has no marker, such as a restore from a backup. */
+export const IDLE_POLL_TTL_MS = HOUR_MS;
+
+/** For each valid poll that found no unfinished command, its site's change count at that time. */
+const idlePolls = new LRUCache({ max: 50_000, ttl: IDLE_POLL_TTL_MS });
+
 /** Records the fetch of the site's queued commands and returns them in the protocol's shape. */
 async function deliverCommands(gateway) {
-  if (Object.keys(gateway.activeCommandIds).length === 0) return [];
-
   const commands = await database.runTransaction(async (transaction) => {
     const storedCommands = await readUnfinishedCommands(transaction, gateway);
     const nowMs = Date.now();
@@ -40,34 +46,32 @@ async function deliverCommands(gateway) {
 }
 
 /**
- * Yields the gateway document at least once, then after each change until timeoutMs has passed or
- * connectionSignal aborts. An idle poll therefore costs one document read, however long it is held.
+ * Verifies the poll and returns its commands. Only the empty answer is cached, until the next
+ * change: a refusal or a delivery always follows a read of the gateway document.
  */
-async function* watchGateway(siteId, timeoutMs, connectionSignal) {
-  const gatewayRef = getGatewayRef(siteId);
-  let hasYielded = false;
-  if (timeoutMs > 0) {
-    for await (const gateway of watchDocument(gatewayRef, {
-      timeoutMs,
-      signal: connectionSignal,
-    })) {
-      hasYielded = true;
-      yield gateway;
-    }
-  }
-  if (!hasYielded && !connectionSignal.aborted) yield readDocument(gatewayRef);
+async function fetchCommands({ credential, gatewayId }, changeCount) {
+  const pollKey = `${credential.keyHash} ${getComparisonKey(gatewayId)}`;
+  if (changeCount !== null && idlePolls.get(pollKey) === changeCount) return [];
+
+  const gateway = await readDocument(getGatewayRef(credential.siteId));
+  verifyGateway(gateway, credential, gatewayId);
+  if (Object.keys(gateway.activeCommandIds).length > 0) return deliverCommands(gateway);
+  if (changeCount !== null) idlePolls.set(pollKey, changeCount);
+  return [];
 }
 
-export const pollCommands = defineGatewayEndpoint(
-  RUNTIME_OPTIONS,
-  async ({ credential, body, signal }) => {
-    const { gatewayId, timeoutSeconds } = parseBody(pollCommandsSchema, body);
-    const timeoutMs = timeoutSeconds * SECOND_MS;
-    for await (const gateway of watchGateway(credential.siteId, timeoutMs, signal)) {
-      verifyGateway(gateway, credential, gatewayId);
-      const commands = await deliverCommands(gateway);
-      if (commands.length > 0) return { commands };
-    }
-    return { commands: [] };
-  },
-);
+/** Returns {commands} as soon as one is queued, at the timeout in body, or when signal aborts. */
+export async function answerPoll({ credential, body, signal }) {
+  const { gatewayId, timeoutSeconds } = parseBody(pollCommandsSchema, body);
+  const poll = { credential, gatewayId };
+  if (timeoutSeconds === 0) return { commands: await fetchCommands(poll, null) };
+
+  const timeoutMs = timeoutSeconds * SECOND_MS;
+  for await (const changeCount of watchGatewayChanges(credential.siteId, { timeoutMs, signal })) {
+    const commands = await fetchCommands(poll, changeCount);
+    if (commands.length > 0) return { commands };
+  }
+  return { commands: [] };
+}
+
+export const pollCommands = defineGatewayEndpoint(RUNTIME_OPTIONS, answerPoll);

@@ -2,7 +2,8 @@
 import { database } from './database.js';
 import { readPages } from './documents.js';
 
-async function writeMatchingDocuments(query, addWrite, pageSize) {
+/** addWrite(batch, documentRef) adds the writes for one document. */
+export async function writeMatchingDocuments(query, addWrite, pageSize) {
   for await (const snapshots of readPages(query.select(), pageSize)) {
     const batch = database.batch();
     for (const { ref } of snapshots) addWrite(batch, ref);

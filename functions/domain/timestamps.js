@@ -1,4 +1,8 @@
 import { mapValues } from 'es-toolkit';
+import { SECOND_MS } from './time.js';
+
+/** A write's updatedAt precedes its commit, so successive queries on it overlap by this much. */
+export const UPDATE_OVERLAP_MS = 30 * SECOND_MS;
 
 /** Returns a deep copy of a document value with every Timestamp as epoch milliseconds. */
 export function decodeTimestamps(value) {

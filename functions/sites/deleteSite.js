@@ -2,6 +2,7 @@ import { writeAuditEntry } from '../common/audit.js';
 import { defineMemberCallable } from '../common/callables.js';
 import { getDocumentRef, getGatewayRef } from '../common/database.js';
 import { encodeDocument, requireDocument } from '../common/documents.js';
+import { markGatewayChanged } from '../common/gatewayChanges.js';
 import { deleteSiteSchema } from '../domain/schemas/site.js';
 import { DAY_MS } from '../domain/time.js';
 import { readSiteState, writeSiteRemoval } from '../telemetry/siteState.js';
@@ -37,6 +38,7 @@ export const deleteSite = defineMemberCallable(
       }
       // keyHash stays, so that the gateway's further messages count as unmatched.
       transaction.update(getGatewayRef(siteId), { isSiteDeleted: true, assets: {} });
+      markGatewayChanged(transaction, siteId);
       const release = { orgId, ownerId: siteId, oldValues: site, newValues: null };
       for (const key of SITE_KEYS) writeUniqueKey(transaction, key, release);
       writeAuditEntry(transaction, {

@@ -2,6 +2,7 @@ import { writeAuditEntry } from '../common/audit.js';
 import { defineMemberCallable } from '../common/callables.js';
 import { database, getDocumentRef, getGatewayRef } from '../common/database.js';
 import { encodeTrackedDocument, requireDocumentsById } from '../common/documents.js';
+import { markGatewayChanged } from '../common/gatewayChanges.js';
 import { generateGatewayKey } from '../common/gatewayKeys.js';
 import { issueGatewayKeysSchema } from '../domain/schemas/site.js';
 import { describeRecords } from './auditTargets.js';
@@ -9,6 +10,7 @@ import { describeRecords } from './auditTargets.js';
 function writeGatewayKey(transaction, { site, nowMs }) {
   const { gatewayKey, keyHash } = generateGatewayKey(site.id);
   transaction.update(getGatewayRef(site.id), { keyHash });
+  markGatewayChanged(transaction, site.id);
   transaction.update(
     getDocumentRef(site.orgId, 'sites', site.id),
     encodeTrackedDocument({ gatewayKeyIssuedAt: nowMs }),

@@ -1,5 +1,6 @@
 import { omit, pick } from 'es-toolkit';
 import { getGatewayRef } from '../common/database.js';
+import { markGatewayChanged } from '../common/gatewayChanges.js';
 import { SITE_FIELDS } from '../domain/schemas/site.js';
 import { INITIAL_SITE_SUMMARY } from '../domain/siteStatus.js';
 import { createRecord, updateRecord } from './records.js';
@@ -35,6 +36,7 @@ function updateSite(transaction, { site, values }) {
       gatewayId: values.gatewayId,
     });
   }
+  if (values.gatewayId !== site.gatewayId) markGatewayChanged(transaction, site.id);
   return site.id;
 }
 

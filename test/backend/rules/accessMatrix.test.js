@@ -45,6 +45,7 @@ const ALLOWED_ACTORS = {
   'deletionJobs/sample': SERVER_ONLY,
   'errorReportLimits/sample': SERVER_ONLY,
   'errorReports/sample': SERVER_ONLY,
+  'gatewayChanges/sample': SERVER_ONLY,
   'gateways/sample': SERVER_ONLY,
   'invitationCodes/sample': SERVER_ONLY,
   'memberships/sample': SERVER_ONLY,
