@@ -1,10 +1,12 @@
 import { partition, pick, sumBy, uniqBy } from 'es-toolkit';
 import { DAY_MS } from '../time.js';
 import { applyMessage } from './applyMessage.js';
+import { backdateState } from './backdateState.js';
 import { correctMessageTimes } from './gatewayClock.js';
 import { updateOfflineAlarm } from './monitoringState.js';
 import { createRejection, indexAssets, resolvePoints } from './resolvePoints.js';
 
+const CLOCK_FIELDS = ['clockFault', 'clockLag', 'bufferLag'];
 const MAX_STORED_REJECTION_COUNT = 10;
 const REJECTION_RETENTION_MS = DAY_MS;
 
@@ -76,12 +78,13 @@ function applyMessages(state, classifiedMessages, context) {
 export function applyRequest(storedState, { messages, hash }, context) {
   const { assets, nowMs } = context;
   const isRepeat = storedState.previousRequest?.hash === hash;
-  const storedPoints = isRepeat ? storedState.previousRequest.newerPoints : storedState.points;
   const clockState = isRepeat
     ? storedState.previousRequest.clockState
-    : pick(storedState, ['clockFault', 'clockLag']);
+    : pick(storedState, [...CLOCK_FIELDS, 'newestMessageAt']);
 
   const clock = correctMessageTimes(clockState, messages, nowMs);
+  const datedState = isRepeat ? storedState : backdateState(storedState, clock.backdateMs);
+  const storedPoints = isRepeat ? storedState.previousRequest.newerPoints : datedState.points;
   const assetIndex = indexAssets(assets);
   const classifiedMessages = clock.messages.map((message) =>
     classifyPoints(message, assetIndex, storedPoints),
@@ -91,14 +94,13 @@ export function applyRequest(storedState, { messages, hash }, context) {
     rejectedPoints: classifiedMessages.flatMap(({ rejectedPoints }) => rejectedPoints),
   };
 
-  const seenState = updateOfflineAlarm({ ...storedState, lastSeenAt: nowMs }, context);
+  const seenState = updateOfflineAlarm({ ...datedState, lastSeenAt: nowMs }, context);
   if (isRepeat) return { ...applyMessages(seenState, [], context), response };
 
   const lateSamples = classifiedMessages.flatMap((message) => message.lateSamples);
   const state = {
     ...seenState,
-    clockFault: clock.clockFault,
-    clockLag: clock.clockLag,
+    ...pick(clock, CLOCK_FIELDS),
     rejectedPoints: updateRejections(storedState.rejectedPoints, response.rejectedPoints, nowMs),
     previousRequest: { hash, clockState, newerPoints: pickNewerPoints(storedPoints, lateSamples) },
   };
