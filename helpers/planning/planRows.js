@@ -4,6 +4,7 @@ import { groupBy, sortBy, sumBy } from 'es-toolkit';
 import moment from 'moment';
 import { formatCount, formatNumber } from '../formatNumbers';
 import { indexGroupNames } from '../groups';
+import { sortByNumber } from '../sortByNumber';
 
 export const URGENT_DAY_COUNT = 3;
 export const DUE_SOON_DAY_COUNT = 7;
@@ -49,7 +50,8 @@ export function sortGenerators(rows, organisation) {
     const dayCount = row.daysUntilRefuelling ?? Infinity;
     return isFuelLow(row, organisation) ? Math.min(dayCount, DUE_SOON_DAY_COUNT) : dayCount;
   };
-  return sortBy(rows, [getDayCount, (row) => row.fuelPct ?? Infinity]);
+  const rowsByFuel = sortByNumber(rows, (row) => row.fuelPct ?? Infinity);
+  return sortByNumber(rowsByFuel, getDayCount);
 }
 
 /** Sums whole litres, so that the total agrees with the rows that are shown and exported. */
@@ -82,7 +84,7 @@ export function formatDayCount(dayCount) {
 
 /** Lowest health first, then batteries that report none. */
 export function sortBatteries(rows) {
-  return sortBy(rows, [(row) => row.healthPct ?? Infinity]);
+  return sortByNumber(rows, (row) => row.healthPct ?? Infinity);
 }
 
 /** Returns low, ageing, healthy or unknown. */

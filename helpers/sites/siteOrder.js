@@ -1,5 +1,6 @@
 /** Each sort takes sites in name order and is stable, so equal sites stay in name order. */
 import { partition } from 'es-toolkit';
+import { sortByNumber } from '../sortByNumber';
 import { isOnBattery } from './sitePower';
 
 export const ORDER_OPTIONS = [
@@ -39,10 +40,7 @@ function sortByUrgency(sites) {
 }
 
 function sortByEnergy(sites, totalsBySiteId) {
-  return sites
-    .map((site) => ({ site, consumedKwh: totalsBySiteId?.get(site.id)?.consumedKwh ?? -1 }))
-    .sort((left, right) => right.consumedKwh - left.consumedKwh)
-    .map(({ site }) => site);
+  return sortByNumber(sites, (site) => -(totalsBySiteId?.get(site.id)?.consumedKwh ?? -1));
 }
 
 /** totalsBySiteId maps each siteId to today's energy totals, once they have loaded. */
