@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getApp, initializeApp } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
+import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 export function getRegionalFunctions() {
@@ -15,6 +16,7 @@ export function initializeFirebase(config, persistence = getReactNativePersisten
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
+    liteFirestore: getLiteFirestore(app),
     functions: getRegionalFunctions(),
   };
 }

@@ -3,8 +3,8 @@ import { compareSortKeys, createSortKey, normalizeSearchText } from './text';
 
 export const EMPTY_SITE_INDEX = { sites: [], sitesById: new Map() };
 
-/** The fields that prepareSite derives, which the cache leaves out. */
-export const DERIVED_SITE_FIELDS = ['storedStatus', 'sortKey', 'searchText'];
+/** The fields that prepareSite can derive again, which the cache leaves out. */
+export const DERIVED_SITE_FIELDS = ['sortKey', 'searchText'];
 
 /** Adds derived fields. storedStatus keeps the document's status while a live one overlays it. */
 export function prepareSite(document) {

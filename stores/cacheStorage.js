@@ -11,6 +11,9 @@ const KEY_PREFIX = 'mastwatch.cache.';
 const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
 const ROWS_PER_CHUNK = 50;
 
+/** Exists while chunks are being written, because multiSet is not atomic on iOS. */
+const DIRTY_FLAG_KEY = `${KEY_PREFIX}dirty`;
+
 /** The rows last written under each key. A chunk of the same objects is not written again. */
 let writtenChunks = new Map();
 
@@ -53,14 +56,20 @@ export async function writeCache({ summary, tables, omittedFields }) {
     .map(([key, rows]) => [key, encodeChunk(rows, omittedFields)]);
   const manifest = JSON.stringify({ schemaVersion: SCHEMA_VERSION, summary, keysByTable });
 
+  writtenChunks = new Map();
+  await AsyncStorage.setItem(DIRTY_FLAG_KEY, 'true');
   await AsyncStorage.multiSet([...changedPairs, [MANIFEST_KEY, manifest]]);
   writtenChunks = chunks;
+  // This removes the dirty flag, with the chunks that are no longer used.
   await removeKeys(
     (await listCacheKeys()).filter((key) => key !== MANIFEST_KEY && !chunks.has(key)),
   );
 }
 
-/** Returns {summary, tables}, or null when there is no cache of this schema version. */
+/**
+ * Returns {summary, tables, isConsistent}, or null when there is no cache of this schema version.
+ * After an interrupted write, isConsistent is false and a table can repeat or lack rows.
+ */
 export async function readCache() {
   const manifest = JSON.parse(await AsyncStorage.getItem(MANIFEST_KEY));
   if (manifest?.schemaVersion !== SCHEMA_VERSION) return null;
@@ -68,7 +77,7 @@ export async function readCache() {
   const tables = mapValues(manifest.keysByTable, (keys) =>
     keys.flatMap((key) => decodeChunk(jsonByKey.get(key))),
   );
-  return { summary: manifest.summary, tables };
+  return { summary: manifest.summary, tables, isConsistent: !jsonByKey.has(DIRTY_FLAG_KEY) };
 }
 
 async function removeKeys(keys) {

@@ -1,61 +1,61 @@
 /**
- * After every snapshot of any listener, the Firestore SDK visits each document of each open query,
- * so a listener that holds thousands slows the whole app. Once such a listener is in sync, it is
- * replaced by one that holds only the recently updated documents.
+ * A Firestore listener loads documents slowly, and after every snapshot the SDK visits each
+ * document of each open query. So a large collection is loaded without a listener, and followed by
+ * one that holds only its recently updated documents.
+ *
+ * A cursor is {sinceMs, expiresMs}. Its holder has every write whose updatedAt is at most sinceMs.
  */
-import { SECOND_MS } from '@mastwatch/functions/domain/time';
+import { DAY_MS } from '@mastwatch/functions/domain/time';
+import { UPDATE_OVERLAP_MS } from '@mastwatch/functions/domain/timestamps';
+import { noop } from 'es-toolkit';
 import { watchQueryChanges } from '../api/documents';
-import { useClockStore } from './clockStore';
+import { getFeedQuery, loadFeedStart, MAX_LISTENER_DOCUMENT_COUNT } from './changeFeedStart';
+import { getServerNowMs, useClockStore } from './clockStore';
 
-const MAX_IDLE_DOCUMENT_COUNT = 100;
+/** A collection is loaded whole this often. It must be shorter than a tombstone's 30 days. */
+const CURSOR_TTL_MS = 7 * DAY_MS;
 
-/** A write's updatedAt precedes its commit, so successive listeners overlap by this much. */
-export const OVERLAP_MS = 30 * SECOND_MS;
-
-/**
- * Like watchQueryChanges, for a collection whose every write sets updatedAt. After a replacement,
- * the changes include documents that do not match querySpec's filters, and may omit deletions.
- */
-export function watchChangeFeed(orgId, querySpec, { onData, onInterrupted, onError }) {
-  let current = openSubscription(querySpec.filters);
+/** Listens from initialSinceMs, and replaces the listener whenever it holds too many documents. */
+function watchRecentChanges({ orgId, querySpec, initialSinceMs }, listener) {
+  let current = openSubscription(initialSinceMs);
   let successor = null;
 
-  function openSubscription(filters) {
-    const subscription = { isInSync: false, updateTimesById: new Map() };
-    subscription.unsubscribe = watchQueryChanges(
-      orgId,
-      { ...querySpec, filters },
-      {
-        onData: (changes) => {
-          subscription.isInSync = true;
-          for (const [id, document] of changes) {
-            if (document) subscription.updateTimesById.set(id, document.updatedAt);
-            else subscription.updateTimesById.delete(id);
-          }
-          onData(changes);
-        },
-        onInterrupted: () => {
-          subscription.isInSync = false;
-          if (subscription === current) onInterrupted();
-        },
-        onError,
+  function openSubscription(sinceMs) {
+    const subscription = { sinceMs, isInSync: false, updateTimesById: new Map() };
+    subscription.unsubscribe = watchQueryChanges(orgId, getFeedQuery(querySpec, sinceMs), {
+      onData: (changes) => {
+        subscription.isInSync = true;
+        for (const [id, document] of changes) {
+          if (document) subscription.updateTimesById.set(id, document.updatedAt);
+          else subscription.updateTimesById.delete(id);
+        }
+        listener.onData(changes, current.sinceMs);
       },
-    );
+      onInterrupted: () => {
+        subscription.isInSync = false;
+        if (subscription === current) listener.onInterrupted();
+      },
+      onError: (error) => {
+        subscription.isInSync = false;
+        listener.onError(error);
+      },
+    });
     return subscription;
   }
 
   function handleClockTick({ nowMs, isSynced: isClockSynced }) {
+    if (!current.isInSync) return;
     // The old listener closes only now, so no write falls between the two.
     if (successor?.isInSync) {
       current.unsubscribe();
       current = successor;
       successor = null;
+      listener.onData(new Map(), current.sinceMs);
     }
-    if (successor || !current.isInSync || !isClockSynced) return;
-    const sinceMs = nowMs - OVERLAP_MS;
+    if (successor || !isClockSynced) return;
+    const sinceMs = nowMs - UPDATE_OVERLAP_MS;
     const idleTimes = [...current.updateTimesById.values()].filter((timeMs) => timeMs <= sinceMs);
-    if (idleTimes.length > MAX_IDLE_DOCUMENT_COUNT)
-      successor = openSubscription([['updatedAt', '>', sinceMs]]);
+    if (idleTimes.length > MAX_LISTENER_DOCUMENT_COUNT) successor = openSubscription(sinceMs);
   }
 
   const unsubscribeClock = useClockStore.subscribe(handleClockTick);
@@ -63,5 +63,47 @@ export function watchChangeFeed(orgId, querySpec, { onData, onInterrupted, onErr
     unsubscribeClock();
     current.unsubscribe();
     successor?.unsubscribe();
+  };
+}
+
+/**
+ * Like watchQueryChanges, for a collection whose every write sets updatedAt. cursor, which may be
+ * null, is that of the caller's documents.
+ *
+ * onData receives {changes, isReplacement, cursor}. With isReplacement, the changes replace the
+ * caller's documents. They can include documents outside querySpec's filters, and omit deletions.
+ */
+export function watchChangeFeed({ orgId, querySpec, cursor }, { onData, ...listener }) {
+  const resumeMs = cursor && cursor.expiresMs > getServerNowMs() ? cursor.sinceMs : null;
+  let isStopped = false;
+  let unsubscribe = noop;
+
+  function startListening({ documents, sinceMs: initialSinceMs, isResumed }) {
+    if (isStopped) return;
+    const expiresMs = isResumed ? cursor.expiresMs : getServerNowMs() + CURSOR_TTL_MS;
+    let loadedEntries = documents.map((document) => [document.id, document]);
+    let isReplacement = !isResumed;
+
+    function handleChanges(changes, sinceMs) {
+      onData({
+        changes: new Map([...loadedEntries, ...changes]),
+        isReplacement,
+        cursor: sinceMs === null ? null : { sinceMs, expiresMs },
+      });
+      loadedEntries = [];
+      isReplacement = false;
+    }
+
+    const feed = { orgId, querySpec, initialSinceMs };
+    unsubscribe = watchRecentChanges(feed, { ...listener, onData: handleChanges });
+  }
+
+  // After a failed load the listener loads everything: it retries, and reports a refusal itself.
+  loadFeedStart(orgId, querySpec, resumeMs)
+    .catch(() => ({ documents: [], sinceMs: resumeMs, isResumed: resumeMs !== null }))
+    .then(startListening);
+  return () => {
+    isStopped = true;
+    unsubscribe();
   };
 }

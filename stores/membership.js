@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { getOrganisationPath, watchDocument } from '../api/documents';
 import { ensureOrganisationClaim } from '../api/session';
 import { setServerState, startConnectTimeout } from './connectionStore';
-import { watchFleet } from './fleetStore';
+import { watchFleet } from './fleetListeners';
 import { watchVisibleSites } from './liveStatuses';
 import { useSessionStore } from './sessionStore';
 

@@ -43,12 +43,14 @@ function restoreEntries(resource, rows) {
 export function saveOfflineCache() {
   return runExclusively(async () => {
     const { status, user, member, organisation } = useSessionStore.getState();
-    const { isLoaded, syncedAt, sites, groups, openAlarms } = useFleetStore.getState();
+    const { isLoaded, syncedAt, sites, groups, openAlarms, sitesCursor, alarmsCursor } =
+      useFleetStore.getState();
     if (status !== 'member' || !isLoaded) return;
     await writeCache({
       summary: {
         session: { user, member, organisation },
         syncedAt: syncedAt ?? getServerNowMs(),
+        cursors: { sitesCursor, alarmsCursor },
         clockOffsetMs: useClockStore.getState().offsetMs,
         figures: useFiguresStore.getState(),
       },
@@ -74,9 +76,18 @@ export async function restoreOfflineCache() {
     EMPTY_SITE_INDEX,
     new Map(sites.map((site) => [site.id, prepareSite(site)])),
   );
+  // Without its cursors, the fleet is loaded whole, which repairs the rows of an interrupted save.
+  const cursors = cache.isConsistent ? cache.summary.cursors : {};
 
   useClockStore.setState({ offsetMs: clockOffsetMs });
-  useFleetStore.setState({ ...siteIndex, groups, openAlarms, syncedAt, isLoaded: true });
+  useFleetStore.setState({
+    ...siteIndex,
+    ...cursors,
+    groups,
+    openAlarms,
+    syncedAt,
+    isLoaded: true,
+  });
   useFiguresStore.setState(figures);
   restoreEntries(readingsResource, readings);
   restoreEntries(assetsResource, assets);

@@ -1,5 +1,5 @@
 /** Connects the stores to sign-in, the network and the app's foreground state. */
-import { SECOND_MS } from '@mastwatch/functions/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@mastwatch/functions/domain/time';
 import { focusManager } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { disconnectFirestore, reconnectFirestore } from '../api/connection';
@@ -29,6 +29,9 @@ const RECOVERY_INTERVAL_MS = 10 * SECOND_MS;
 
 /** After this long in the background, the system may have closed the connection unnoticed. */
 const RECONNECT_AFTER_BACKGROUND_MS = 20 * SECOND_MS;
+
+/** After this long, a large fleet has more changes than its open listeners can load quickly. */
+const RESTART_AFTER_BACKGROUND_MS = 10 * MINUTE_MS;
 
 let reportError = noop;
 let stopMembership = noop;
@@ -96,11 +99,12 @@ function handleForegroundChange(isForeground) {
     saveOfflineCache().catch(handleError);
     return;
   }
-  const isConnectionSuspect =
-    backgroundStartMs !== null &&
-    getServerNowMs() - backgroundStartMs > RECONNECT_AFTER_BACKGROUND_MS;
+  const absenceMs = backgroundStartMs === null ? 0 : getServerNowMs() - backgroundStartMs;
+  const isConnectionSuspect = absenceMs > RECONNECT_AFTER_BACKGROUND_MS;
   setFleetSyncTime(isConnectionSuspect ? backgroundStartMs : null);
   backgroundStartMs = null;
+  if (absenceMs > RESTART_AFTER_BACKGROUND_MS && useSessionStore.getState().user)
+    restartListeners();
   if (isConnectionSuspect && useConnectionStore.getState().hasNetwork)
     reconnectFirestore().catch(handleError);
   advanceClock();

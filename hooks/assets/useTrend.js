@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@mastwatch/functions/domain/time';
 import { getTrendDayStartMs } from '@mastwatch/functions/domain/trends';
 import { useMemo } from 'react';
-import { fetchDocuments } from '../../api/documents';
+import { fetchDocuments } from '../../api/queries';
 import { buildTrend } from '../../helpers/assets/trend';
 import { getServerNowMs } from '../../stores/clockStore';
 import { getOrgId } from '../../stores/sessionStore';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { fetchDocuments } from '../../api/documents';
+import { fetchDocuments } from '../../api/queries';
 import { planImport } from '../../helpers/csv/planImport';
 import { useFleetStore } from '../../stores/fleetStore';
 import { useAction } from '../useAction';

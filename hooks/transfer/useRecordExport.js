@@ -1,6 +1,6 @@
 import { addDays, getDayStartMs } from '@mastwatch/functions/domain/time';
 import { useState } from 'react';
-import { countDocuments, fetchDocuments } from '../../api/documents';
+import { countDocuments, fetchDocuments } from '../../api/queries';
 import { formatAssetsCsv, formatSitesCsv } from '../../helpers/csv/fleetExports';
 import { formatAlarmsCsv, formatCommandsCsv } from '../../helpers/csv/historyExports';
 import { formatNumber } from '../../helpers/formatNumbers';

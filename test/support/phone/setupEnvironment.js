@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
-import XMLHttpRequest from 'xhr2';
 import { reconnectFirestore } from '../../../api/connection';
 import { signOutUser } from '../../../api/session';
 import { connectEmulators } from '../../../dev/connectEmulators';
@@ -15,9 +14,6 @@ globalThis.fetch = (input, init) => {
   request.headers.set('connection', 'close');
   return nodeFetch(request);
 };
-
-// Firestore's aggregate queries use it; a phone has it and Node does not.
-globalThis.XMLHttpRequest = XMLHttpRequest;
 
 configure({ asyncUtilTimeout: 20_000 });
 connectEmulators(LOOPBACK_HOST);

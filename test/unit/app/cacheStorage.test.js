@@ -21,7 +21,11 @@ afterEach(deleteCache);
 test('reads back what was written', async () => {
   await writeSites(SITES);
 
-  expect(await readCache()).toEqual({ summary: { syncedAt: 5 }, tables: { sites: SITES } });
+  expect(await readCache()).toEqual({
+    summary: { syncedAt: 5 },
+    tables: { sites: SITES },
+    isConsistent: true,
+  });
 });
 
 test('rewrites only the chunk that holds a changed row', async () => {

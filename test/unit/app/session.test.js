@@ -27,6 +27,7 @@ jest.mock('../../../api/documents', () => ({
   watchQuery: jest.fn(() => () => {}),
   watchQueryChanges: jest.fn(() => () => {}),
 }));
+jest.mock('../../../api/queries', () => ({ countDocuments: async () => 1 }));
 jest.mock('../../../api/session', () => ({
   ensureOrganisationClaim: async () => {},
   watchAuthUser: jest.fn(() => () => {}),
@@ -131,6 +132,18 @@ describe('after the background', () => {
     interruptFleet();
 
     expect(useFleetStore.getState().syncedAt).toBe(START_MS + 62_000);
+  });
+
+  test.each([
+    ['keeps its listeners after 10 minutes', 600_000, 0],
+    ['restarts its listeners after more than 10 minutes', 600_001, 1],
+  ])('%s', (_case, absenceMs, expectedCount) => {
+    watchDocument.mockClear();
+
+    suspendApp(absenceMs);
+    setForeground(true);
+
+    expect(watchDocument).toHaveBeenCalledTimes(expectedCount);
   });
 
   test('keeps a site online when the app resumes without a connection', async () => {
