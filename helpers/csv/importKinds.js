@@ -1,5 +1,7 @@
 import { createAssetRowPlanner } from '@mastwatch/functions/domain/imports/planAssetImport';
 import { createSiteRowPlanner } from '@mastwatch/functions/domain/imports/planSiteImport';
+import { identity } from 'es-toolkit';
+import { applyCommandsAnswer } from './assetCommands';
 import { ASSET_IMPORT_FIELDS } from './assetFields';
 import { SITE_IMPORT_FIELDS } from './siteFields';
 import { formatAssetsTemplate, formatSitesTemplate } from './templates';
@@ -11,6 +13,7 @@ export const IMPORT_KINDS = {
     functionName: 'importSites',
     fields: SITE_IMPORT_FIELDS,
     createRowPlanner: createSiteRowPlanner,
+    applyAnswers: identity,
     formatTemplate: formatSitesTemplate,
   },
   assets: {
@@ -18,6 +21,7 @@ export const IMPORT_KINDS = {
     functionName: 'importAssets',
     fields: ASSET_IMPORT_FIELDS,
     createRowPlanner: createAssetRowPlanner,
+    applyAnswers: applyCommandsAnswer,
     formatTemplate: formatAssetsTemplate,
   },
 };

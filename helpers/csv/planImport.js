@@ -1,4 +1,3 @@
-import { listActionNames } from '@mastwatch/functions/domain/commands/actions';
 import { delay, groupBy } from 'es-toolkit';
 import { createRowConverter } from './convertRows';
 import { IMPORT_KINDS } from './importKinds';
@@ -10,12 +9,6 @@ function describeError({ userMessage, firstRowIndex }, table) {
   return `${userMessage} See line ${table.rows[firstRowIndex].lineNumber}.`;
 }
 
-/** Makes a new asset's entry allow every command of its type. A known asset keeps its own. */
-function addAllCommands(entry) {
-  if (entry.outcome !== 'created') return entry;
-  return { ...entry, input: { ...entry.input, commands: listActionNames(entry.values.type) } };
-}
-
 /**
  * Predicts an import with the server's own rules. fleet is {sites, groups, assets}. It yields to
  * the UI between slices of rows, and calls onProgress with the number planned so far.
@@ -24,7 +17,7 @@ function addAllCommands(entry) {
  * plan with row and input, the values to send. outcome is then created, updated or unchanged.
  */
 export async function planImport({ kind, table, fleet, onProgress, ...options }) {
-  const { fields, createRowPlanner } = IMPORT_KINDS[kind];
+  const { fields, createRowPlanner, applyAnswers } = IMPORT_KINDS[kind];
   const convertRow = createRowConverter({ fields, table, ...options });
   const planRow = createRowPlanner(fleet);
 
@@ -42,8 +35,7 @@ export async function planImport({ kind, table, fleet, onProgress, ...options })
       reason ? { row, outcome: 'refused', reason } : { ...plan, row, input: conversion.values },
     );
   }
-  const addsCommands = options.answers.allowsAllCommands && !('commands' in options.columnIndexes);
-  return addsCommands ? entries.map(addAllCommands) : entries;
+  return entries.map((entry) => applyAnswers(entry, { kind, ...options }));
 }
 
 /** Returns entries as {created, updated, unchanged, refused}, each in line order. */

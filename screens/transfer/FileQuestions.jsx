@@ -1,6 +1,7 @@
 import { CheckRow, SwitchRow } from '../../components/controls/ChoiceRows';
 import { ListRow } from '../../components/layout/ListRow';
 import { ListSection } from '../../components/layout/ListSection';
+import { needsCommandsAnswer } from '../../helpers/csv/assetCommands';
 import { getExcerpt } from '../../helpers/csv/describeColumns';
 import { replaceForbiddenCharacters } from '../../helpers/csv/siteCodes';
 import { formatCount } from '../../helpers/formatNumbers';
@@ -86,7 +87,7 @@ export function FileQuestions({ draft }) {
           />
         </ListSection>
       ) : null}
-      {draft.kind === 'assets' && !('commands' in draft.columnIndexes) ? (
+      {needsCommandsAnswer(draft) ? (
         <ListSection>
           <SwitchRow
             title="Allow remote commands"
