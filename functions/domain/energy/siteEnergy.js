@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { hasEnergyPoints, measureElectricity } from './electricity.js';
 import { isEvidenceOfRun, measureFuel, measureRunTime } from './engine.js';
 import { addFuelUsage } from './fuelUsage.js';
@@ -62,4 +63,16 @@ export function applyEnergyMessage(previous, { assets, samples, ts, offlineAfter
     }
   }
   return { energyState, fuelUsage, energyAmounts, fuelEvents };
+}
+
+/** Moves each counter's last change durationMs back, so that its rise in that time is plausible. */
+export function backdateCounters(energyState, durationMs) {
+  if (durationMs === 0) return energyState;
+  const backdateQuantity = (quantity) => {
+    const { meter } = quantity;
+    if (meter.counter === null) return quantity;
+    const counter = { ...meter.counter, changedMs: meter.counter.changedMs - durationMs };
+    return { ...quantity, meter: { ...meter, counter } };
+  };
+  return mapValues(energyState, (assetState) => mapValues(assetState, backdateQuantity));
 }

@@ -1,12 +1,11 @@
 import { partition, pick, sumBy, uniqBy } from 'es-toolkit';
+import { backdateCounters } from '../energy/siteEnergy.js';
 import { DAY_MS } from '../time.js';
 import { applyMessage } from './applyMessage.js';
-import { backdateState } from './backdateState.js';
-import { correctMessageTimes } from './gatewayClock.js';
+import { correctMessageTimes, getRemovedDurationMs } from './gatewayClock.js';
 import { updateOfflineAlarm } from './monitoringState.js';
 import { createRejection, indexAssets, resolvePoints } from './resolvePoints.js';
 
-const CLOCK_FIELDS = ['clockFault', 'clockLag', 'bufferLag'];
 const MAX_STORED_REJECTION_COUNT = 10;
 const REJECTION_RETENTION_MS = DAY_MS;
 
@@ -78,13 +77,12 @@ function applyMessages(state, classifiedMessages, context) {
 export function applyRequest(storedState, { messages, hash }, context) {
   const { assets, nowMs } = context;
   const isRepeat = storedState.previousRequest?.hash === hash;
+  const storedPoints = isRepeat ? storedState.previousRequest.newerPoints : storedState.points;
   const clockState = isRepeat
     ? storedState.previousRequest.clockState
-    : pick(storedState, [...CLOCK_FIELDS, 'newestMessageAt']);
+    : pick(storedState, ['clockFault', 'clockLag']);
 
   const clock = correctMessageTimes(clockState, messages, nowMs);
-  const datedState = isRepeat ? storedState : backdateState(storedState, clock.backdateMs);
-  const storedPoints = isRepeat ? storedState.previousRequest.newerPoints : datedState.points;
   const assetIndex = indexAssets(assets);
   const classifiedMessages = clock.messages.map((message) =>
     classifyPoints(message, assetIndex, storedPoints),
@@ -94,13 +92,17 @@ export function applyRequest(storedState, { messages, hash }, context) {
     rejectedPoints: classifiedMessages.flatMap(({ rejectedPoints }) => rejectedPoints),
   };
 
-  const seenState = updateOfflineAlarm({ ...datedState, lastSeenAt: nowMs }, context);
+  const seenState = updateOfflineAlarm({ ...storedState, lastSeenAt: nowMs }, context);
   if (isRepeat) return { ...applyMessages(seenState, [], context), response };
 
   const lateSamples = classifiedMessages.flatMap((message) => message.lateSamples);
+  const removedMs = getRemovedDurationMs(storedState.appliedOffsetMs, clock.appliedOffsetMs);
   const state = {
     ...seenState,
-    ...pick(clock, CLOCK_FIELDS),
+    energyState: backdateCounters(storedState.energyState, removedMs),
+    appliedOffsetMs: clock.appliedOffsetMs,
+    clockFault: clock.clockFault,
+    clockLag: clock.clockLag,
     rejectedPoints: updateRejections(storedState.rejectedPoints, response.rejectedPoints, nowMs),
     previousRequest: { hash, clockState, newerPoints: pickNewerPoints(storedPoints, lateSamples) },
   };

@@ -16,7 +16,7 @@ export const INITIAL_MONITORING_STATE = {
   rejectedPoints: [],
   clockFault: null,
   clockLag: null,
-  bufferLag: null,
+  appliedOffsetMs: 0,
   /** The newest corrected message time. lastSeenAt is the server's receive time. */
   newestMessageAt: 0,
   alarms: INITIAL_ALARM_STATE,
