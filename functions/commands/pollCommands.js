@@ -21,7 +21,7 @@ const RUNTIME_OPTIONS = {
 /** Bounds the effect of a gateway change that has no marker, such as a restore from a backup. */
 export const IDLE_POLL_TTL_MS = HOUR_MS;
 
-/** For each valid poll that found no unfinished command, its site's change count at that time. */
+/** For each valid poll that found no unfinished command, its site's marker version at that time. */
 const idlePolls = new LRUCache({ max: 50_000, ttl: IDLE_POLL_TTL_MS });
 
 /** Records the fetch of the site's queued commands and returns them in the protocol's shape. */
@@ -47,16 +47,17 @@ async function deliverCommands(gateway) {
 
 /**
  * Verifies the poll and returns its commands. Only the empty answer is cached, until the next
- * change: a refusal or a delivery always follows a read of the gateway document.
+ * change: a refusal or a delivery always follows a read of the gateway document. A markerVersion
+ * of null bypasses the cache.
  */
-async function fetchCommands({ credential, gatewayId }, changeCount) {
+async function fetchCommands({ credential, gatewayId }, markerVersion) {
   const pollKey = `${credential.keyHash} ${getComparisonKey(gatewayId)}`;
-  if (changeCount !== null && idlePolls.get(pollKey) === changeCount) return [];
+  if (markerVersion !== null && idlePolls.get(pollKey) === markerVersion) return [];
 
   const gateway = await readDocument(getGatewayRef(credential.siteId));
   verifyGateway(gateway, credential, gatewayId);
   if (Object.keys(gateway.activeCommandIds).length > 0) return deliverCommands(gateway);
-  if (changeCount !== null) idlePolls.set(pollKey, changeCount);
+  if (markerVersion !== null) idlePolls.set(pollKey, markerVersion);
   return [];
 }
 
@@ -67,8 +68,8 @@ export async function answerPoll({ credential, body, signal }) {
   if (timeoutSeconds === 0) return { commands: await fetchCommands(poll, null) };
 
   const timeoutMs = timeoutSeconds * SECOND_MS;
-  for await (const changeCount of watchGatewayChanges(credential.siteId, { timeoutMs, signal })) {
-    const commands = await fetchCommands(poll, changeCount);
+  for await (const markerVersion of watchGatewayChanges(credential.siteId, { timeoutMs, signal })) {
+    const commands = await fetchCommands(poll, markerVersion);
     if (commands.length > 0) return { commands };
   }
   return { commands: [] };

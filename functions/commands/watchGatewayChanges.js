@@ -1,82 +1,96 @@
-/** The held polls of an instance share a few listeners on gatewayChanges. */
+/**
+ * The held polls of an instance share its listeners on gatewayChanges. A listener can stall with no
+ * error, so a new one opens at intervals, and its first snapshot has any marker that was missed.
+ */
 import { EventEmitter, on } from 'node:events';
 import { once } from 'es-toolkit';
+import * as logger from 'firebase-functions/logger';
 import { gatewayChangesRef } from '../common/gatewayChanges.js';
 import { SECOND_MS } from '../domain/time.js';
 import { UPDATE_OVERLAP_MS } from '../domain/timestamps.js';
 
-/** A listener accepts subscribers for this long, so one that stalls is soon out of use. */
-export const LISTENER_ROTATION_MS = 20 * SECOND_MS;
+export const LISTENER_ROTATION_MS = 5 * SECOND_MS;
 
-/** How many markers of each site this instance has received. Several listeners count one marker. */
-const changeCountsBySiteId = new Map();
+/** A listener therefore has three rotations in which to get its first snapshot. */
+const MAX_LISTENER_COUNT = 3;
+
+/** {siteId, emitter} for each held poll. */
+const subscribers = new Set();
+
+/** {isInSync, unsubscribe}, oldest first. There are none while there is no subscriber. */
+const listeners = [];
+let rotationTimer = null;
+
+/** The update time of each site's newest received marker, as text that sorts by time. */
+const versionsBySiteId = new Map();
 
 /** The instance has received every marker that was committed between its start and this time. */
 let syncedUntilMs = Date.now();
-let newestListener = null;
 
-function getChangeCount(siteId) {
-  return changeCountsBySiteId.get(siteId) ?? 0;
+function getVersion(siteId) {
+  return versionsBySiteId.get(siteId) ?? '';
 }
 
-function handleSnapshot(listener, snapshot) {
-  const siteIds = new Set(snapshot.docChanges().map((change) => change.doc.id));
-  for (const siteId of siteIds) changeCountsBySiteId.set(siteId, getChangeCount(siteId) + 1);
-  listener.isInSync = true;
-  syncedUntilMs = Math.max(syncedUntilMs, listener.openedMs);
-  for (const { siteId, emitter } of listener.subscribers) {
-    if (siteIds.has(siteId)) emitter.emit('change', getChangeCount(siteId));
+function handleMarker({ id: siteId, updateTime }) {
+  const version = updateTime.valueOf();
+  if (version <= getVersion(siteId)) return;
+  versionsBySiteId.set(siteId, version);
+  for (const subscriber of subscribers) {
+    if (subscriber.siteId === siteId) subscriber.emitter.emit('change', version);
   }
-}
-
-function closeListener(listener) {
-  listener.unsubscribe();
-  if (listener === newestListener) newestListener = null;
 }
 
 function openListener() {
-  const listener = { openedMs: Date.now(), isInSync: false, subscribers: new Set() };
+  const openedMs = Date.now();
   const since = new Date(syncedUntilMs - UPDATE_OVERLAP_MS);
+  const listener = { isInSync: false };
   listener.unsubscribe = gatewayChangesRef.where('updatedAt', '>', since).onSnapshot(
-    (snapshot) => handleSnapshot(listener, snapshot),
+    (snapshot) => {
+      for (const change of snapshot.docChanges()) handleMarker(change.doc);
+      listener.isInSync = true;
+      syncedUntilMs = Math.max(syncedUntilMs, openedMs);
+    },
     (error) => {
-      closeListener(listener);
-      for (const { emitter } of listener.subscribers) emitter.emit('error', error);
+      listener.isInSync = false;
+      logger.error('gatewayChanges listener failed', error);
     },
   );
-  return listener;
+  listeners.push(listener);
+  if (listeners.length > MAX_LISTENER_COUNT) listeners.shift().unsubscribe();
 }
 
 function addSubscriber(subscriber) {
-  if (!newestListener || Date.now() - newestListener.openedMs >= LISTENER_ROTATION_MS) {
-    newestListener = openListener();
+  if (subscribers.size === 0) {
+    openListener();
+    rotationTimer = setInterval(openListener, LISTENER_ROTATION_MS);
   }
-  newestListener.subscribers.add(subscriber);
-  return newestListener;
+  subscribers.add(subscriber);
 }
 
-function removeSubscriber(listener, subscriber) {
-  listener.subscribers.delete(subscriber);
-  if (listener.subscribers.size === 0) closeListener(listener);
+function removeSubscriber(subscriber) {
+  subscribers.delete(subscriber);
+  if (subscribers.size > 0) return;
+  clearInterval(rotationTimer);
+  for (const listener of listeners.splice(0)) listener.unsubscribe();
 }
 
 /**
- * Yields the change count of siteId at once and after each change, until timeoutMs has passed or
- * signal aborts. The first count is null when the instance may have missed a change.
+ * Yields the marker version of siteId at once and after each change, until timeoutMs has passed or
+ * signal aborts. The first version is null when the instance may have missed a change.
  */
 export async function* watchGatewayChanges(siteId, { timeoutMs, signal }) {
   const subscriber = { siteId, emitter: new EventEmitter() };
   const changes = on(subscriber.emitter, 'change', { close: ['close'] });
-  const listener = addSubscriber(subscriber);
+  addSubscriber(subscriber);
   const stopWatching = once(() => {
-    removeSubscriber(listener, subscriber);
+    removeSubscriber(subscriber);
     subscriber.emitter.emit('close');
   });
   const timer = setTimeout(stopWatching, timeoutMs);
   signal.addEventListener('abort', stopWatching);
   try {
-    yield listener.isInSync ? getChangeCount(siteId) : null;
-    for await (const [changeCount] of changes) yield changeCount;
+    yield listeners.some(({ isInSync }) => isInSync) ? getVersion(siteId) : null;
+    for await (const [version] of changes) yield version;
   } finally {
     clearTimeout(timer);
     stopWatching();

@@ -1,4 +1,5 @@
 /** Runs polls in this process, as one deployed instance does. The emulator forks for each. */
+import { noop } from 'es-toolkit';
 import { answerPoll } from '../../../functions/commands/pollCommands.js';
 import { database } from '../../../functions/common/database.js';
 import { gatewayChangesRef } from '../../../functions/common/gatewayChanges.js';
@@ -123,25 +124,18 @@ describe('the poll of a gateway that was idle', () => {
   });
 });
 
-describe('a listener that fails', () => {
-  const error = new Error('stream reset');
-  let failedPoll;
-
-  beforeEach(async () => {
+describe('a held poll gets its command through the next listener', () => {
+  test.each([
+    ['stalls', noop],
+    ['fails', (onError) => onError(new Error('stream reset'))],
+  ])('when its first listener %s', async (_case, breakListener) => {
     await releaseListener();
-    const onSnapshot = jest.fn(() => () => {});
+    const onSnapshot = jest.fn(() => noop);
     jest.spyOn(gatewayChangesRef, 'where').mockReturnValueOnce({ onSnapshot });
-    failedPoll = sendPoll(site.gateway, 50).catch((pollError) => pollError);
-    const [, onError] = onSnapshot.mock.lastCall;
-    onError(error);
-  });
-
-  test('ends its polls with the error', async () => {
-    expect(await failedPoll).toBe(error);
-  });
-
-  test('is replaced for the next poll', async () => {
     const heldPoll = sendPoll(site.gateway, 50);
+    await sendPoll(site.gateway, SHORT_TIMEOUT_SECONDS);
+    const [, onError] = onSnapshot.mock.lastCall;
+    breakListener(onError);
 
     const commandId = await sendCommand(admin, site);
 
