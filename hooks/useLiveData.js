@@ -51,7 +51,7 @@ export function useLiveDocument(collectionName, documentId) {
   return useSubscription(documentId && `${collectionName}/${documentId}`, subscribe);
 }
 
-/** data lists the documents that match querySpec (see api/documents). Null listens to nothing. */
+/** data lists the documents that match querySpec (see api/buildQuery). Null listens to nothing. */
 export function useLiveQuery(querySpec) {
   const specJson = JSON.stringify(querySpec);
   const subscribe = useCallback(

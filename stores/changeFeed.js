@@ -9,11 +9,18 @@ import { DAY_MS } from '@mastwatch/functions/domain/time';
 import { UPDATE_OVERLAP_MS } from '@mastwatch/functions/domain/timestamps';
 import { noop } from 'es-toolkit';
 import { watchQueryChanges } from '../api/documents';
-import { getFeedQuery, loadFeedStart, MAX_LISTENER_DOCUMENT_COUNT } from './changeFeedStart';
+import { getFeedQuery, loadFeedStart } from './changeFeedStart';
 import { getServerNowMs, useClockStore } from './clockStore';
+import { reportSessionError } from './sessionErrors';
+
+export const MAX_IDLE_DOCUMENT_COUNT = 20;
 
 /** A collection is loaded whole this often. It must be shorter than a tombstone's 30 days. */
 const CURSOR_TTL_MS = 7 * DAY_MS;
+
+export function isCursorExpired(cursor) {
+  return cursor.expiresMs <= getServerNowMs();
+}
 
 /** Listens from initialSinceMs, and replaces the listener whenever it holds too many documents. */
 function watchRecentChanges({ orgId, querySpec, initialSinceMs }, listener) {
@@ -55,7 +62,7 @@ function watchRecentChanges({ orgId, querySpec, initialSinceMs }, listener) {
     if (successor || !isClockSynced) return;
     const sinceMs = nowMs - UPDATE_OVERLAP_MS;
     const idleTimes = [...current.updateTimesById.values()].filter((timeMs) => timeMs <= sinceMs);
-    if (idleTimes.length > MAX_LISTENER_DOCUMENT_COUNT) successor = openSubscription(sinceMs);
+    if (idleTimes.length > MAX_IDLE_DOCUMENT_COUNT) successor = openSubscription(sinceMs);
   }
 
   const unsubscribeClock = useClockStore.subscribe(handleClockTick);
@@ -74,17 +81,19 @@ function watchRecentChanges({ orgId, querySpec, initialSinceMs }, listener) {
  * caller's documents. They can include documents outside querySpec's filters, and omit deletions.
  */
 export function watchChangeFeed({ orgId, querySpec, cursor }, { onData, ...listener }) {
-  const resumeMs = cursor && cursor.expiresMs > getServerNowMs() ? cursor.sinceMs : null;
-  let isStopped = false;
+  const cursorMs = cursor && !isCursorExpired(cursor) ? cursor.sinceMs : null;
+  const abortController = new AbortController();
+  const { signal } = abortController;
   let unsubscribe = noop;
 
   function startListening({ documents, sinceMs: initialSinceMs, isResumed }) {
-    if (isStopped) return;
-    const expiresMs = isResumed ? cursor.expiresMs : getServerNowMs() + CURSOR_TTL_MS;
+    if (signal.aborted) return;
+    let expiresMs = isResumed ? cursor.expiresMs : null;
     let loadedEntries = documents.map((document) => [document.id, document]);
     let isReplacement = !isResumed;
 
     function handleChanges(changes, sinceMs) {
+      if (sinceMs !== null) expiresMs ??= sinceMs + CURSOR_TTL_MS;
       onData({
         changes: new Map([...loadedEntries, ...changes]),
         isReplacement,
@@ -98,12 +107,15 @@ export function watchChangeFeed({ orgId, querySpec, cursor }, { onData, ...liste
     unsubscribe = watchRecentChanges(feed, { ...listener, onData: handleChanges });
   }
 
-  // After a failed load the listener loads everything: it retries, and reports a refusal itself.
-  loadFeedStart(orgId, querySpec, resumeMs)
-    .catch(() => ({ documents: [], sinceMs: resumeMs, isResumed: resumeMs !== null }))
-    .then(startListening);
+  /** The listener then loads everything. It is slower, but retries and reports a refusal itself. */
+  function handleLoadError(error) {
+    if (!signal.aborted) reportSessionError(error);
+    return { documents: [], sinceMs: cursorMs, isResumed: cursorMs !== null };
+  }
+
+  loadFeedStart(orgId, querySpec, { cursorMs, signal }).catch(handleLoadError).then(startListening);
   return () => {
-    isStopped = true;
+    abortController.abort();
     unsubscribe();
   };
 }

@@ -1,9 +1,9 @@
 /** Keeps the fleet store in sync with the server. */
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import { watchQuery, watchQueryChanges } from '../api/documents';
 import { applySiteChanges, prepareSite } from '../helpers/siteIndex';
 import { createSortKey } from '../helpers/text';
-import { watchChangeFeed } from './changeFeed';
+import { isCursorExpired, watchChangeFeed } from './changeFeed';
 import { markFleetInterrupted, useFleetStore } from './fleetStore';
 
 const SITES_QUERY = { collectionName: 'sites' };
@@ -59,6 +59,12 @@ function getAlarmsUpdate(update) {
   const changedAlarms = [...changes.values()].filter((alarm) => alarm?.isOpen);
   const openAlarms = [...changedAlarms, ...unchangedAlarms].sort(compareNewestFirst);
   return { openAlarms, alarmsCursor: cursor };
+}
+
+/** Whether a cursor has expired while in use, or was resumed on a phone clock that was behind. */
+export function isFleetReloadDue() {
+  const { isLive, sitesCursor, alarmsCursor } = useFleetStore.getState();
+  return isLive && compact([sitesCursor, alarmsCursor]).some(isCursorExpired);
 }
 
 /** Listens to the organisation's sites, groups and open alarms. Returns the unsubscribe function. */

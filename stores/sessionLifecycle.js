@@ -4,7 +4,6 @@ import { focusManager } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { disconnectFirestore, reconnectFirestore } from '../api/connection';
 import { watchAuthUser } from '../api/session';
-import { isUnexpectedError } from '../helpers/errorMessages';
 import { advanceClock, getServerNowMs, syncClock, useClockStore } from './clockStore';
 import {
   selectIsOffline,
@@ -12,6 +11,7 @@ import {
   startConnectTimeout,
   useConnectionStore,
 } from './connectionStore';
+import { isFleetReloadDue } from './fleetListeners';
 import { setFleetSyncTime } from './fleetStore';
 import { watchMembership } from './membership';
 import { resetMemberStores } from './memberStores';
@@ -22,6 +22,7 @@ import {
   startCacheSaving,
 } from './offlineCache';
 import { resetStore } from './resetStore';
+import { reportSessionError, setSessionErrorReporter } from './sessionErrors';
 import { useSessionStore } from './sessionStore';
 import { useToastStore } from './toastStore';
 
@@ -33,19 +34,14 @@ const RECONNECT_AFTER_BACKGROUND_MS = 20 * SECOND_MS;
 /** After this long, a large fleet has more changes than its open listeners can load quickly. */
 const RESTART_AFTER_BACKGROUND_MS = 10 * MINUTE_MS;
 
-let reportError = noop;
 let stopMembership = noop;
 let backgroundStartMs = null;
-
-function handleError(error) {
-  if (isUnexpectedError(error)) reportError(error, { source: 'session' });
-}
 
 function clearMemberData(sessionChanges) {
   useSessionStore.setState({ error: null, ...sessionChanges });
   resetMemberStores();
   resetStore(useToastStore);
-  clearOfflineCache().catch(handleError);
+  clearOfflineCache().catch(reportSessionError);
 }
 
 /** Opens the session's listeners again, keeping the data on screen. */
@@ -65,9 +61,9 @@ function recoverSession() {
   const { user, error } = useSessionStore.getState();
   const connection = useConnectionStore.getState();
   if (!user || !connection.hasNetwork) return;
-  if (error) restartListeners();
+  if (error || isFleetReloadDue()) restartListeners();
   if (!useClockStore.getState().isSynced && !selectIsOffline(connection))
-    syncClock().catch(handleError);
+    syncClock().catch(reportSessionError);
 }
 
 function handleClockChange({ isSynced }, { isSynced: wasSynced }) {
@@ -87,7 +83,7 @@ function handleAuthUser(user) {
 function handleNetworkChange(hasNetwork) {
   if (hasNetwork === useConnectionStore.getState().hasNetwork) return;
   useConnectionStore.setState({ hasNetwork });
-  (hasNetwork ? reconnectFirestore() : disconnectFirestore()).catch(handleError);
+  (hasNetwork ? reconnectFirestore() : disconnectFirestore()).catch(reportSessionError);
   recoverSession();
 }
 
@@ -96,23 +92,23 @@ function handleForegroundChange(isForeground) {
   if (!isForeground) {
     backgroundStartMs = getServerNowMs();
     setFleetSyncTime(backgroundStartMs);
-    saveOfflineCache().catch(handleError);
+    saveOfflineCache().catch(reportSessionError);
     return;
   }
   const absenceMs = backgroundStartMs === null ? 0 : getServerNowMs() - backgroundStartMs;
   const isConnectionSuspect = absenceMs > RECONNECT_AFTER_BACKGROUND_MS;
   setFleetSyncTime(isConnectionSuspect ? backgroundStartMs : null);
   backgroundStartMs = null;
-  if (absenceMs > RESTART_AFTER_BACKGROUND_MS && useSessionStore.getState().user)
+  if (absenceMs > RESTART_AFTER_BACKGROUND_MS && useSessionStore.getState().status === 'member')
     restartListeners();
   if (isConnectionSuspect && useConnectionStore.getState().hasNetwork)
-    reconnectFirestore().catch(handleError);
+    reconnectFirestore().catch(reportSessionError);
   advanceClock();
 }
 
 /** Runs the session until the returned function is called, which also empties the stores. */
 export function startSession(services) {
-  reportError = services.reportError;
+  setSessionErrorReporter(services.reportError);
   let isStopped = false;
   advanceClock();
   const timers = [
@@ -126,11 +122,11 @@ export function startSession(services) {
   ];
 
   async function openSession() {
-    await restoreOfflineCache().catch(handleError);
+    await restoreOfflineCache().catch(reportSessionError);
     if (isStopped) return;
     // Auth checks a stored user with the server first, which takes up to a minute on a bad signal.
     startConnectTimeout();
-    unsubscribes.push(watchAuthUser(handleAuthUser), startCacheSaving(handleError));
+    unsubscribes.push(watchAuthUser(handleAuthUser), startCacheSaving(reportSessionError));
   }
 
   openSession();

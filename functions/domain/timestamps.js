@@ -1,8 +1,11 @@
 import { mapValues } from 'es-toolkit';
 import { SECOND_MS } from './time.js';
 
-/** A write's updatedAt precedes its commit, so successive queries on it overlap by this much. */
-export const UPDATE_OVERLAP_MS = 30 * SECOND_MS;
+/** A server timestamp is taken shortly before its write commits and becomes visible. */
+export const MAX_COMMIT_DELAY_MS = 15 * SECOND_MS;
+
+/** Successive listeners on updatedAt overlap by the commit delay, and as much again for clock error. */
+export const UPDATE_OVERLAP_MS = 2 * MAX_COMMIT_DELAY_MS;
 
 /** Returns a deep copy of a document value with every Timestamp as epoch milliseconds. */
 export function decodeTimestamps(value) {

@@ -6,12 +6,9 @@ import pMap from 'p-map';
 import { database, getCollectionRef } from '../common/database.js';
 import { decodeSnapshot, encodeDocument, readPages } from '../common/documents.js';
 import { convertIntervalsToSeries, packSeries } from '../domain/energy/series.js';
-import { SECOND_MS } from '../domain/time.js';
+import { MAX_COMMIT_DELAY_MS } from '../domain/timestamps.js';
 import { decodeCheckpoint, getCheckpointRef, getShard } from './rollUpDocuments.js';
 import { writeRollUps } from './writeRollUps.js';
-
-/** A server timestamp is taken shortly before its write commits and becomes visible. */
-const MAX_COMMIT_DELAY_MS = 15 * SECOND_MS;
 
 /** Bounds a run's memory, and the work that is lost when it times out. */
 const MAX_BATCH_SIZE = 25_000;

@@ -60,6 +60,7 @@ async function cleanUpSite({ orgId, targetId: siteId, targetName: siteName }) {
   const deletedSiteFields = { siteName, isSiteDeleted: true };
 
   await Promise.all([
+    // These alarms are already cleared, so no change feed needs a new updatedAt.
     updateMatchingDocuments(querySiteDocuments('alarms'), deletedSiteFields, PAGE_SIZE),
     updateMatchingDocuments(querySiteDocuments('commands'), deletedSiteFields, PAGE_SIZE),
     deleteMatchingDocuments(querySiteDocuments('siteNotes'), PAGE_SIZE),

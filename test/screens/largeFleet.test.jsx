@@ -13,9 +13,14 @@ const IMPORTED_SITE_COUNT = 101;
 let admin;
 let site;
 let services;
+let fetchSpy;
 
 function findButton(name) {
   return screen.findByRole('button', { name });
+}
+
+function countPageRequests() {
+  return fetchSpy.mock.calls.filter(([url]) => String(url).includes(':runQuery')).length;
 }
 
 /** A listener from the present leaves such sites out, so only a load or the cache has them. */
@@ -40,8 +45,24 @@ beforeEach(async () => {
   await admin.call('importSites', { rows, dryRun: false });
   site = await createOnlineSite(admin);
   await backdateSites(admin);
+  fetchSpy = jest.spyOn(globalThis, 'fetch');
   services = await renderApp({ user: admin });
   await findButton('Total sites: 102');
+});
+
+afterEach(() => fetchSpy.mockRestore());
+
+test('the first launch loads the sites in pages, of which the last is empty', () => {
+  expect(countPageRequests()).toBe(2);
+});
+
+test('the next launch loads no page', async () => {
+  fetchSpy.mockClear();
+
+  await relaunchAfter(() => createSite(admin));
+  await findButton('Total sites: 103');
+
+  expect(countPageRequests()).toBe(0);
 });
 
 test('Home shows an alarm that is raised after the load', async () => {

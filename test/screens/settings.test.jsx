@@ -5,6 +5,7 @@ import { signIn } from '../../dev/client/userClient';
 import { extractInvitationCode } from '../../helpers/accounts/invitations';
 import {
   createAdmin,
+  createEquippedSite,
   createGroup,
   createMember,
   createSite,
@@ -200,4 +201,14 @@ describe('audit log', () => {
 
     await waitFor(() => expect(list.props.data).toHaveLength(26));
   });
+});
+
+test('Settings counts the unmatched messages of every site', async () => {
+  for (const site of [await createEquippedSite(admin), await createEquippedSite(admin)]) {
+    await site.gateway.reportValues({ 'DG-9': { fuel_pct: 80 } });
+  }
+
+  await openSettings();
+
+  expect(await screen.findByRole('button', { name: /^Unmatched messages.* 2$/ })).toBeOnTheScreen();
 });

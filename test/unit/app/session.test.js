@@ -198,6 +198,15 @@ test("keeps the server's time when the phone's clock is changed", async () => {
   expect(getServerNowMs()).toBe(START_MS + 1000);
 });
 
+test('restarts its listeners once when a cursor expires', async () => {
+  useFleetStore.setState({ sitesCursor: { sinceMs: 0, expiresMs: START_MS + 15_000 } });
+  watchDocument.mockClear();
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(watchDocument).toHaveBeenCalledTimes(1);
+});
+
 test('hides the toast at sign-out', () => {
   showToast('Hill deleted');
 
