@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { formatRecentTime } from '../../helpers/formatTimes';
 import { useClock } from '../../hooks/useClock';
 import { useColors } from '../../hooks/useColors';
-import { useIsOffline, useOfflineDataTime } from '../../hooks/useConnection';
+import { useIsOffline, useOfflineDataTime, useSlowSyncDataTime } from '../../hooks/useConnection';
 import { useFleetQuery } from '../../hooks/useFleet';
 import { useSession } from '../../hooks/useSession';
 import { RADIUS } from '../../theme/tokens';
@@ -27,31 +27,33 @@ function Banner({ icon, message, children }) {
   );
 }
 
-function DataTimeBanner({ dataTimeMs }) {
+function DataTimeBanner({ icon, label, dataTimeMs }) {
   const clock = useClock();
   return (
-    <Banner
-      icon="wifi-off"
-      message={`Offline — data as of ${formatRecentTime(dataTimeMs, clock)}`}
-    />
+    <Banner icon={icon} message={`${label} — data as of ${formatRecentTime(dataTimeMs, clock)}`} />
   );
 }
 
-/** Says that the data on screen is not live: the phone is offline, or a listener has failed. */
+/** Says why the data on screen is not live: no connection, a failed listener or a slow sync. */
 export function ConnectionBanner() {
   const isOffline = useIsOffline();
-  const dataTimeMs = useOfflineDataTime();
+  const offlineTimeMs = useOfflineDataTime();
+  const slowSyncTimeMs = useSlowSyncDataTime();
   const { hasData } = useFleetQuery();
   const { error, retry } = useSession();
 
-  if (dataTimeMs !== null) return <DataTimeBanner dataTimeMs={dataTimeMs} />;
+  if (offlineTimeMs !== null)
+    return <DataTimeBanner icon="wifi-off" label="Offline" dataTimeMs={offlineTimeMs} />;
   if (isOffline) return <Banner icon="wifi-off" message="Offline — check your connection" />;
-  if (!error || !hasData) return null;
-  return (
-    <Banner icon="sync-alert" message="Live updates have stopped">
-      <TextButton label="Try again" onPress={retry} />
-    </Banner>
-  );
+  if (error && hasData) {
+    return (
+      <Banner icon="sync-alert" message="Live updates have stopped">
+        <TextButton label="Try again" onPress={retry} />
+      </Banner>
+    );
+  }
+  if (slowSyncTimeMs === null) return null;
+  return <DataTimeBanner icon="sync" label="Updating" dataTimeMs={slowSyncTimeMs} />;
 }
 
 const styles = StyleSheet.create({

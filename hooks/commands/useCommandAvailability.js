@@ -1,5 +1,6 @@
 import { getRefusalReason } from '@mastwatch/functions/domain/commands/availability';
 import { useIsOffline } from '../useConnection';
+import { useIsFleetLive } from '../useFleet';
 import { useMember } from '../useSession';
 import { useActiveCommand } from './useCommands';
 
@@ -10,6 +11,7 @@ import { useActiveCommand } from './useCommands';
 export function useCommandAvailability(site, asset) {
   const member = useMember();
   const isPhoneOffline = useIsOffline();
+  const isFleetLive = useIsFleetLive();
   const activeCommand = useActiveCommand(asset);
 
   function findRefusal(action) {
@@ -19,7 +21,8 @@ export function useCommandAvailability(site, asset) {
       site,
       asset,
       action,
-      isSiteOffline: site.status === 'offline',
+      // A cached status can be hours old, so until the fleet is in sync the server decides.
+      isSiteOffline: isFleetLive && site.status === 'offline',
       hasActiveCommand: activeCommand !== null,
     });
     if (reason === 'command_active') return { reason, commandId: activeCommand.id };

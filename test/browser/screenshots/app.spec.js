@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { createOnlineSite } from '../../support/commandFixtures.js';
 import { createAdmin, createUser } from '../../support/fixtures.js';
 import { setStoredDocument, updateStoredDocument } from '../../support/storedDocuments.js';
 import { captureScreen, getControl, getText, openApp, pressControl } from '../preview.js';
@@ -29,6 +30,31 @@ test('connecting to the organisation', async ({ page }) => {
   await page.context().setOffline(true);
   await expect(getText(page, /^You’re offline/)).toBeVisible();
   await captureScreen(page, 'app-connecting-offline');
+});
+
+test('a slow and a failed fleet sync', async ({ page }) => {
+  const admin = await createAdmin();
+  await createOnlineSite(admin);
+  await openApp(page, { user: admin });
+  await page.waitForFunction(() => 'mastwatch.cache.manifest' in localStorage);
+
+  const heldCounts = await holdRequests(page, /:runAggregationQuery/);
+  await page.reload();
+  await expect(getText(page, /^Updating — data as of/)).toBeVisible();
+  await captureScreen(page, 'app-updating');
+  await Promise.all(heldCounts.map((route) => route.continue()));
+  await page.unrouteAll();
+  await expect(getText(page, /^Updating/)).toBeHidden();
+
+  // The listener fails, because the security rules cover no collection named "unknown".
+  await page.route('**/Listen/**', (route) =>
+    route.continue({ postData: route.request().postData()?.replace('deletedSites', 'unknown') }),
+  );
+  await page.reload();
+  await expect(getText(page, 'Live updates have stopped')).toBeVisible();
+  await captureScreen(page, 'app-updates-stopped');
+  await page.unrouteAll();
+  await expect(getText(page, 'Live updates have stopped')).toBeHidden();
 });
 
 test('recovery from a rendering error', async ({ page }) => {
