@@ -22,6 +22,7 @@ export function prepareSite(document) {
  * when it was deleted. Unchanged sites keep their identity, so their rows do not render again.
  */
 export function applySiteChanges(index, changes) {
+  if (changes.size === 0) return { sites: index.sites, sitesById: index.sitesById };
   const sitesById = new Map(index.sitesById);
   let isOrderChanged = false;
   for (const [siteId, site] of changes) {
@@ -29,8 +30,11 @@ export function applySiteChanges(index, changes) {
     if (site) sitesById.set(siteId, site);
     else sitesById.delete(siteId);
   }
-  const sites = isOrderChanged
-    ? [...sitesById.values()].sort(compareSortKeys)
-    : index.sites.map((site) => changes.get(site.id) ?? site);
+  if (isOrderChanged) return { sites: [...sitesById.values()].sort(compareSortKeys), sitesById };
+
+  const sites = index.sites.slice();
+  for (const [siteId, site] of changes) {
+    if (site) sites[sites.indexOf(index.sitesById.get(siteId))] = site;
+  }
   return { sites, sitesById };
 }

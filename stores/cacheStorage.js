@@ -5,6 +5,7 @@
  */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { chunk, mapValues } from 'es-toolkit';
+import { haveSameItems } from '../helpers/memoizeChunks';
 
 const SCHEMA_VERSION = 1;
 const KEY_PREFIX = 'mastwatch.cache.';
@@ -32,10 +33,7 @@ function decodeChunk(json) {
 }
 
 function isChunkWritten(key, rows) {
-  const writtenRows = writtenChunks.get(key);
-  return (
-    writtenRows?.length === rows.length && rows.every((row, index) => row === writtenRows[index])
-  );
+  return haveSameItems(rows, writtenChunks.get(key) ?? []);
 }
 
 async function listCacheKeys() {

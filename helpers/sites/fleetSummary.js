@@ -1,10 +1,14 @@
+import { mapValues, sumBy } from 'es-toolkit';
+import { memoizeChunks } from '../memoizeChunks';
 import { sortByBackup } from './siteOrder';
 import { isOnBattery } from './sitePower';
 
-/** Derives Home's figures from the site documents, so that each agrees with the list that it opens. */
-export function summarizeFleet(sites) {
-  const statusCounts = { online: 0, alarm: 0, offline: 0 };
-  const alarmCounts = { critical: 0, major: 0, minor: 0 };
+const NO_STATUS_COUNTS = { online: 0, alarm: 0, offline: 0 };
+const NO_ALARM_COUNTS = { critical: 0, major: 0, minor: 0 };
+
+function countSites(sites) {
+  const statusCounts = { ...NO_STATUS_COUNTS };
+  const alarmCounts = { ...NO_ALARM_COUNTS };
   const batterySites = [];
   let lowFuelCount = 0;
   let lowHealthCount = 0;
@@ -22,12 +26,31 @@ export function summarizeFleet(sites) {
   }
 
   return {
-    siteCount: sites.length,
     statusCounts,
     alarmCounts,
     lowFuelCount,
     lowHealthCount,
-    batterySites: sortByBackup(batterySites),
+    batterySites,
     offlineOnBatteryCount,
+  };
+}
+
+const countChunks = memoizeChunks(countSites);
+
+/** Derives Home's figures from the site documents, so that each agrees with the list that it opens. */
+export function summarizeFleet(sites) {
+  const chunks = countChunks(sites);
+  return {
+    siteCount: sites.length,
+    statusCounts: mapValues(NO_STATUS_COUNTS, (_count, status) =>
+      sumBy(chunks, (chunk) => chunk.statusCounts[status]),
+    ),
+    alarmCounts: mapValues(NO_ALARM_COUNTS, (_count, severity) =>
+      sumBy(chunks, (chunk) => chunk.alarmCounts[severity]),
+    ),
+    lowFuelCount: sumBy(chunks, (chunk) => chunk.lowFuelCount),
+    lowHealthCount: sumBy(chunks, (chunk) => chunk.lowHealthCount),
+    batterySites: sortByBackup(chunks.flatMap((chunk) => chunk.batterySites)),
+    offlineOnBatteryCount: sumBy(chunks, (chunk) => chunk.offlineOnBatteryCount),
   };
 }

@@ -1,5 +1,6 @@
 /** Each sort takes sites in name order and is stable, so equal sites stay in name order. */
-import { partition } from 'es-toolkit';
+import { partition, range } from 'es-toolkit';
+import { memoizeChunks } from '../memoizeChunks';
 import { sortByNumber } from '../sortByNumber';
 import { isOnBattery } from './sitePower';
 
@@ -10,7 +11,7 @@ export const ORDER_OPTIONS = [
   { value: 'energy', label: 'Energy today', description: 'Most consumed today first' },
 ];
 
-const URGENCY_RANK_COUNT = 5;
+const URGENCY_RANKS = range(5);
 
 /** A silent site ranks with the major alarm that the next sweep raises for it. */
 function getUrgencyRank({ alarmCounts, status, lastSeenAt }) {
@@ -32,11 +33,27 @@ export function sortByBackup(sites) {
     .concat(unestimatedSites, otherSites);
 }
 
-/** A bucket sort, because it runs over the whole fleet whenever one site changes. */
+/** Lists {batterySites, otherSites} for each urgency rank. */
+function groupByUrgency(sites) {
+  const buckets = URGENCY_RANKS.map(() => ({ batterySites: [], otherSites: [] }));
+  for (const site of sites) {
+    const { batterySites, otherSites } = buckets[getUrgencyRank(site)];
+    if (isOnBattery(site)) batterySites.push(site);
+    else otherSites.push(site);
+  }
+  return buckets;
+}
+
+const groupChunksByUrgency = memoizeChunks(groupByUrgency);
+
+/** A bucket sort, because it runs whenever one site changes. */
 function sortByUrgency(sites) {
-  const buckets = Array.from({ length: URGENCY_RANK_COUNT }, () => []);
-  for (const site of sortByBackup(sites)) buckets[getUrgencyRank(site)].push(site);
-  return [].concat(...buckets);
+  const chunks = groupChunksByUrgency(sites);
+  const sortedLists = URGENCY_RANKS.flatMap((rank) => [
+    sortByBackup(chunks.flatMap((buckets) => buckets[rank].batterySites)),
+    ...chunks.map((buckets) => buckets[rank].otherSites),
+  ]);
+  return [].concat(...sortedLists);
 }
 
 function sortByEnergy(sites, totalsBySiteId) {
