@@ -231,7 +231,7 @@ test('loading, saving, failed and offline states', async ({ page }) => {
 
   await pressControl(page, 'Live', 'tab');
   await expect(getText(page, 'Assets')).toBeVisible();
-  await page.route('**/Listen/channel*', noop);
+  await page.route(/\/Listen\/channel|:runQuery/, noop);
   await openRow(page, 'Generator 1');
   await captureScreen(page, 'asset-loading');
   await page.context().setOffline(true);
