@@ -1,7 +1,19 @@
-/** A site index is {sites, sitesById}: the same objects, sorted by name and in a Map. */
+/**
+ * A site index is {sites, arrayIndexesById, sitesById}. sites is sorted by name, and sitesById has
+ * the get and has of a Map. It is a view, because copying a Map for each update is slow.
+ */
+import { compact } from 'es-toolkit';
 import { compareSortKeys, createSortKey, normalizeSearchText } from './text';
 
-export const EMPTY_SITE_INDEX = { sites: [], sitesById: new Map() };
+function createSiteIndex(sites, arrayIndexesById) {
+  const sitesById = {
+    get: (siteId) => sites[arrayIndexesById.get(siteId)],
+    has: (siteId) => arrayIndexesById.has(siteId),
+  };
+  return { sites, arrayIndexesById, sitesById };
+}
+
+export const EMPTY_SITE_INDEX = createSiteIndex([], new Map());
 
 /** The fields that prepareSite can derive again, which the cache leaves out. */
 export const DERIVED_SITE_FIELDS = ['sortKey', 'searchText'];
@@ -21,20 +33,19 @@ export function prepareSite(document) {
  * Returns index with changes applied. changes maps a siteId to its prepared site, or to null
  * when it was deleted. Unchanged sites keep their identity, so their rows do not render again.
  */
-export function applySiteChanges(index, changes) {
-  if (changes.size === 0) return { sites: index.sites, sitesById: index.sitesById };
-  const sitesById = new Map(index.sitesById);
-  let isOrderChanged = false;
-  for (const [siteId, site] of changes) {
-    isOrderChanged ||= site?.sortKey !== sitesById.get(siteId)?.sortKey;
-    if (site) sitesById.set(siteId, site);
-    else sitesById.delete(siteId);
+export function applySiteChanges({ sites, arrayIndexesById, sitesById }, changes) {
+  const changedSites = compact([...changes.values()]);
+  const isOrderChanged = [...changes].some(
+    ([siteId, site]) => site?.sortKey !== sitesById.get(siteId)?.sortKey,
+  );
+  if (isOrderChanged) {
+    const unchangedSites = sites.filter(({ id }) => !changes.has(id));
+    const sortedSites = [...unchangedSites, ...changedSites].sort(compareSortKeys);
+    return createSiteIndex(sortedSites, new Map(sortedSites.map(({ id }, index) => [id, index])));
   }
-  if (isOrderChanged) return { sites: [...sitesById.values()].sort(compareSortKeys), sitesById };
+  if (changedSites.length === 0) return { sites, arrayIndexesById, sitesById };
 
-  const sites = index.sites.slice();
-  for (const [siteId, site] of changes) {
-    if (site) sites[sites.indexOf(index.sitesById.get(siteId))] = site;
-  }
-  return { sites, sitesById };
+  const nextSites = sites.slice();
+  for (const site of changedSites) nextSites[arrayIndexesById.get(site.id)] = site;
+  return createSiteIndex(nextSites, arrayIndexesById);
 }

@@ -39,3 +39,14 @@ test('keeps the identity of the sites that did not change', () => {
   expect(nextIndex.sites[0].status).toBe('alarm');
   expect(nextIndex.sites[1]).toBe(index.sites[1]);
 });
+
+test.each([
+  ['keeps its position', 'A'],
+  ['moves', 'C'],
+])('finds by id the new version of a site that %s', (_case, name) => {
+  const site = buildSite('s0', name, 'alarm');
+
+  const { sitesById } = applySiteChanges(buildIndex('A', 'B'), new Map([['s0', site]]));
+
+  expect(sitesById.get('s0')).toBe(site);
+});
