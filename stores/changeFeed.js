@@ -13,13 +13,20 @@ import { getFeedQuery, loadFeedStart } from './changeFeedStart';
 import { getServerNowMs, useClockStore } from './clockStore';
 import { reportSessionError } from './sessionErrors';
 
-export const MAX_IDLE_DOCUMENT_COUNT = 20;
+export const MAX_IDLE_DOCUMENT_COUNT = 10;
 
 /** A collection is loaded whole this often. It must be shorter than a tombstone's 30 days. */
 const CURSOR_TTL_MS = 7 * DAY_MS;
 
 export function isCursorExpired(cursor) {
   return cursor.expiresMs <= getServerNowMs();
+}
+
+/** A successor reads the recent documents again, so it waits until the idle ones outnumber them. */
+function needsSuccessor({ updateTimesById }, sinceMs) {
+  const idleCount = [...updateTimesById.values()].filter((timeMs) => timeMs <= sinceMs).length;
+  const recentCount = updateTimesById.size - idleCount;
+  return idleCount > Math.max(MAX_IDLE_DOCUMENT_COUNT, recentCount);
 }
 
 /** Listens from initialSinceMs, and replaces the listener whenever it holds too many documents. */
@@ -61,8 +68,7 @@ function watchRecentChanges({ orgId, querySpec, initialSinceMs }, listener) {
     }
     if (successor || !isClockSynced) return;
     const sinceMs = nowMs - UPDATE_OVERLAP_MS;
-    const idleTimes = [...current.updateTimesById.values()].filter((timeMs) => timeMs <= sinceMs);
-    if (idleTimes.length > MAX_IDLE_DOCUMENT_COUNT) successor = openSubscription(sinceMs);
+    if (needsSuccessor(current, sinceMs)) successor = openSubscription(sinceMs);
   }
 
   const unsubscribeClock = useClockStore.subscribe(handleClockTick);

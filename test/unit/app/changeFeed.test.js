@@ -31,7 +31,9 @@ async function startFeed({ cursor = null, totalCount = 0, changedCount = 0 } = {
 }
 
 function buildChanges(documentCount, updatedAt) {
-  return new Map(range(documentCount).map((index) => [`site${index}`, { updatedAt }]));
+  return new Map(
+    range(documentCount).map((index) => [`site-${updatedAt}-${index}`, { updatedAt }]),
+  );
 }
 
 function tickClock(isSynced = true) {
@@ -192,9 +194,14 @@ describe('with a cursor', () => {
 });
 
 test.each([
-  ['few documents', buildChanges(20, 0), true],
-  ['documents that were updated within the overlap', buildChanges(21, 70_001), true],
-  ['a phone that has not read the server’s clock', buildChanges(21, 0), false],
+  ['few documents', buildChanges(10, 0), true],
+  ['documents that were updated within the overlap', buildChanges(11, 70_001), true],
+  [
+    'as many recent documents as idle ones',
+    new Map([...buildChanges(11, 0), ...buildChanges(11, 70_001)]),
+    true,
+  ],
+  ['a phone that has not read the server’s clock', buildChanges(11, 0), false],
 ])('keeps the listener for %s', async (_case, changes, isClockSynced) => {
   await startFeed();
   deliverChanges(changes);
@@ -207,7 +214,7 @@ test.each([
 describe('when the listener has come to hold many documents', () => {
   beforeEach(async () => {
     await startFeed();
-    deliverChanges(buildChanges(21, 0));
+    deliverChanges(buildChanges(11, 0));
     tickClock();
   });
 
