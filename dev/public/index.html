@@ -25,6 +25,17 @@
       [tabindex='-1'] {
         outline: none;
       }
+
+      /* An inactive screen keeps its layout, as on a phone. With no layout, FlashList measures its
+         rows as 0 high and renders all of them. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+      }
+
+      #root div[style*='display: none'],
+      #root div[style*='display: none'] * {
+        visibility: hidden !important;
+      }
     </style>
   </head>
   <body>
