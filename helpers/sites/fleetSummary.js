@@ -1,10 +1,11 @@
+import { INITIAL_SITE_SUMMARY } from '@mastwatch/functions/domain/siteStatus';
 import { mapValues, sumBy } from 'es-toolkit';
 import { memoizeChunks } from '../memoizeChunks';
 import { sortByBackup } from './siteOrder';
 import { isOnBattery } from './sitePower';
 
 const NO_STATUS_COUNTS = { online: 0, alarm: 0, offline: 0 };
-const NO_ALARM_COUNTS = { critical: 0, major: 0, minor: 0 };
+const NO_ALARM_COUNTS = INITIAL_SITE_SUMMARY.alarmCounts;
 
 function countSites(sites) {
   const statusCounts = { ...NO_STATUS_COUNTS };
